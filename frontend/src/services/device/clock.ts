@@ -1,0 +1,5 @@
+export interface Clock {
+  getCurrentTime(): Date;
+  /** An IANA name, such as `Europe/Paris`. */
+  getTimeZone(): string;
+}
