@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { MIN_TOUCH_SIZE, spacing } from '../theme/layout';
+import { createThemedStyles } from '../theme/themeContext';
+import { Row } from './Flex';
+import { HapticPressable } from './HapticPressable';
+import type { ChoiceProps } from './Pill';
+import { Text } from './Text';
+
+export function SegmentedControl<T>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row role="tablist" aria-label={label} wrap style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <HapticPressable
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'textSecondary'}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </HapticPressable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    backgroundColor: colors.surfaceMuted,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 3,
+    borderColor: colors.surfaceMuted,
+  },
+  selectedSegment: { backgroundColor: colors.background },
+  label: { fontSize: 13 },
+}));
