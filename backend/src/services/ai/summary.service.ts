@@ -1,0 +1,59 @@
+import { AI_TIMEOUT_MS } from '@reading-focus/domain/api/ai';
+import { FREE_SUMMARIES_PER_DAY } from '@reading-focus/domain/limits';
+import type { LocalDate } from '@reading-focus/domain/time';
+import type { AppDependencies } from '../../dependencies';
+import { HttpError } from '../../http/httpError';
+import {
+  isPremiumUser,
+  type SubscriptionDependencies,
+} from '../subscription/subscription.service';
+import {
+  acquireSummaryLease,
+  getTimeZone,
+  releaseSummaryLease,
+} from './summary.repository';
+
+export type SummaryDependencies = SubscriptionDependencies &
+  Pick<AppDependencies, 'languageModel'>;
+
+/** Uses Intl, which validated `timeZone`; PostgreSQL's list of zone names differs. */
+function getDateInTimeZone(time: Date, timeZone: string): LocalDate {
+  // The Swedish date format is YYYY-MM-DD.
+  return time.toLocaleDateString('sv-SE', { timeZone });
+}
+
+/** Rewrites `note`, within a free account's daily quota. The app enforces a guest's quota. */
+export async function summarizeNote(
+  dependencies: SummaryDependencies,
+  userId: string | null,
+  note: string,
+  signal: AbortSignal,
+): Promise<string> {
+  const { pool, clock, languageModel } = dependencies;
+  if (userId === null || (await isPremiumUser(dependencies, userId))) {
+    return languageModel.summarizeNote(note, signal);
+  }
+
+  // A lease, unlike a row lock, holds no database connection while the model runs.
+  const now = clock.now();
+  const lease = {
+    userId,
+    localDate: getDateInTimeZone(now, await getTimeZone(pool, userId)),
+    expiresAt: new Date(now.getTime() + AI_TIMEOUT_MS),
+  };
+  if (!(await acquireSummaryLease(pool, lease, now))) {
+    throw new HttpError(
+      'summary_limit_reached',
+      `the limit for a free account is ${FREE_SUMMARIES_PER_DAY} summary per day`,
+    );
+  }
+
+  let isCounted = false;
+  try {
+    const summary = await languageModel.summarizeNote(note, signal);
+    isCounted = true;
+    return summary;
+  } finally {
+    await releaseSummaryLease(pool, lease, isCounted);
+  }
+}
