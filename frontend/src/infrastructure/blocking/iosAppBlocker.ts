@@ -12,14 +12,13 @@ import {
   resetBlocks,
   userDefaultsSet,
 } from 'react-native-device-activity';
-import { z } from 'zod';
 import type {
   AppBlocker,
-  AppSelection,
   BlockerStatus,
   BlockRequest,
 } from '../../services/device/appBlocker';
 import type { PermissionStatus } from '../../services/device/common';
+import { getValidToken } from './iosSelectionToken';
 
 /** Above this many tokens of one kind, iOS shields nothing. */
 const MAX_SHIELD_TOKEN_COUNT = 50;
@@ -54,11 +53,6 @@ async function getStatus(): Promise<BlockerStatus> {
   };
 }
 
-/** The library force-unwraps the decoded token, so invalid base64 would crash every launch. */
-function hasValidToken({ selectionToken }: AppSelection): boolean {
-  return z.base64().safeParse(selectionToken).success;
-}
-
 function clearSelections(): void {
   clearWhitelist();
   resetBlocks();
@@ -69,16 +63,18 @@ async function block({
   allowedSelection,
   endsAt,
 }: BlockRequest): Promise<void> {
+  const allowedToken = getValidToken(allowedSelection);
+  const blockedToken = getValidToken(blockedSelection);
   userDefaultsSet(SESSION_END_KEY, Date.parse(endsAt));
   // Both calls below add to what is already stored.
   clearSelections();
-  if (allowedSelection && hasValidToken(allowedSelection)) {
+  if (allowedToken) {
     addSelectionToWhitelistAndUpdateBlock({
-      activitySelectionToken: allowedSelection.selectionToken,
+      activitySelectionToken: allowedToken,
     });
   }
-  if (hasValidToken(blockedSelection)) {
-    blockSelection({ activitySelectionToken: blockedSelection.selectionToken });
+  if (blockedToken) {
+    blockSelection({ activitySelectionToken: blockedToken });
   }
 }
 
