@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ChangeEntry } from '../changeEntries';
 import type { Changes } from '../changes';
 import {
   bookSchema,
@@ -13,6 +14,18 @@ import {
 
 export const MAX_SYNC_RECORD_COUNT = 500;
 export const MAX_SYNC_BYTES = 1_000_000;
+
+/** The `recordType` of a rejected record, by collection. */
+export const RECORD_TYPE_NAMES: Record<ChangeEntry['collection'], string> = {
+  books: 'book',
+  chapters: 'chapter',
+  notes: 'note',
+  readingWindows: 'readingWindow',
+  sessions: 'session',
+  reviews: 'review',
+  deletions: 'deletion',
+  settings: 'settings',
+};
 
 export const changesSchema: z.ZodType<Changes> = z.object({
   books: z.array(bookSchema),
@@ -44,3 +57,19 @@ export interface SyncRequest {
 }
 
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
+export type RejectedRecord = SyncResponse['rejectedRecords'][number];
+
+/** The leading `entries` that fit in one sync request or response. */
+export function takeSyncBatch<T extends ChangeEntry>(entries: T[]): T[] {
+  const encoder = new TextEncoder();
+  const batch: T[] = [];
+  let byteCount = 0;
+  for (const entry of entries.slice(0, MAX_SYNC_RECORD_COUNT)) {
+    byteCount += encoder.encode(JSON.stringify(entry.record)).length;
+    if (byteCount > MAX_SYNC_BYTES && batch.length > 0) {
+      break;
+    }
+    batch.push(entry);
+  }
+  return batch;
+}
