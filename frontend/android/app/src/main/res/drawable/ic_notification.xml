@@ -1,0 +1,19 @@
+<!-- The silhouette of frontend/assets/icon.svg. JavaScript refers to it by name. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="24dp"
+  android:height="24dp"
+  android:viewportWidth="680"
+  android:viewportHeight="680">
+  <group android:translateX="-172" android:translateY="-172">
+    <path
+      android:pathData="M372,450 V362 a140,140 0 0 1 280,0 v88"
+      android:strokeColor="#FFFFFF"
+      android:strokeWidth="60" />
+    <path
+      android:fillColor="#FFFFFF"
+      android:pathData="M496,492 C428,440 338,420 246,426 a28,28 0 0 0 -26,28 v274 a26,26 0 0 0 28,26 c92,-5 180,15 248,66 Z" />
+    <path
+      android:fillColor="#FFFFFF"
+      android:pathData="M528,492 c68,-52 158,-72 250,-66 a28,28 0 0 1 26,28 v274 a26,26 0 0 1 -28,26 c-92,-5 -180,15 -248,66 Z" />
+  </group>
+</vector>
