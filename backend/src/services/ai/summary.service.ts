@@ -35,7 +35,7 @@ export async function summarizeNote(
   }
 
   // A lease, unlike a row lock, holds no database connection while the model runs.
-  const now = clock.now();
+  const now = clock.getCurrentTime();
   const lease = {
     userId,
     localDate: getDateInTimeZone(now, await getTimeZone(pool, userId)),

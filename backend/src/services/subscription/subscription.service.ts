@@ -69,7 +69,7 @@ export async function isPremiumUser(
   dependencies: SubscriptionDependencies,
   userId: string,
 ): Promise<boolean> {
-  const now = dependencies.clock.now();
+  const now = dependencies.clock.getCurrentTime();
   const storedSubscriptions = await listSubscriptions(
     dependencies.pool,
     userId,
@@ -104,7 +104,7 @@ export async function bindPurchase(
     return;
   }
 
-  const now = clock.now();
+  const now = clock.getCurrentTime();
   const { purchaseToken, linkedPurchaseToken, expiresAt } = purchase;
   const subscriptions = [
     createSubscription({ ...proof, purchaseToken }, expiresAt, now),
