@@ -1,0 +1,138 @@
+import {
+  COLLECTION_NAMES,
+  createChanges,
+  RECORD_SCHEMAS,
+  type Changes,
+  type RecordTypes,
+} from '@reading-focus/domain/changes';
+import { getRecordKey, type Library } from '@reading-focus/domain/library';
+import { settingsSchema, type Settings } from '@reading-focus/domain/records';
+import type { z } from 'zod';
+import {
+  decodeEntry,
+  encodeEntry,
+  readEntries,
+  splitIntoBatches,
+  type SyncStatus,
+} from './entry';
+import type { KeyValueStore } from './keyValueStore';
+
+type StoredTypes = RecordTypes & { settings: Settings };
+
+export type StoredRecord = {
+  [Name in keyof StoredTypes]: {
+    collection: Name;
+    record: StoredTypes[Name];
+    syncStatus: SyncStatus;
+  };
+}[keyof StoredTypes];
+
+const SCHEMAS = new Map<string, z.ZodType>(
+  Object.entries({ ...RECORD_SCHEMAS, settings: settingsSchema }),
+);
+
+/** Children come first, so that an interrupted removal leaves nothing that the next launch cannot trace to a tombstone. */
+const DELETABLE_COLLECTIONS = [
+  'reviews',
+  'notes',
+  'chapters',
+  'books',
+] as const;
+
+/** `settings`, or `<collection>/<record key>`. */
+export function getStorageKey({ collection, record }: StoredRecord): string {
+  return collection === 'settings'
+    ? collection
+    : `${collection}/${getRecordKey(record)}`;
+}
+
+export function getCollectionName(storageKey: string): string {
+  return storageKey.replace(/\/.*/, '');
+}
+
+export function flattenChanges(
+  changes: Partial<Changes> = {},
+  syncStatus: SyncStatus,
+): StoredRecord[] {
+  const records = COLLECTION_NAMES.flatMap(collection =>
+    (changes[collection] ?? []).map(
+      record => ({ collection, record, syncStatus }) as StoredRecord,
+    ),
+  );
+  return changes.settings
+    ? [
+        ...records,
+        { collection: 'settings', record: changes.settings, syncStatus },
+      ]
+    : records;
+}
+
+export function collectChanges(records: StoredRecord[]): Changes {
+  const changes = createChanges();
+  for (const { collection, record } of records) {
+    if (collection === 'settings') {
+      changes.settings = record;
+    } else {
+      (changes[collection] as (typeof record)[]).push(record);
+    }
+  }
+  return changes;
+}
+
+export function encodeRecords(records: StoredRecord[]): Record<string, string> {
+  return Object.fromEntries(
+    records.map(stored => [
+      getStorageKey(stored),
+      encodeEntry({ value: stored.record, syncStatus: stored.syncStatus }),
+    ]),
+  );
+}
+
+/** Reads the records among `keys`. An unreadable one stays in the store and is listed in `unreadableKeys`. */
+export async function readRecords(
+  store: KeyValueStore,
+  keys: string[],
+): Promise<{ records: StoredRecord[]; unreadableKeys: string[] }> {
+  const records: StoredRecord[] = [];
+  const unreadableKeys: string[] = [];
+  for (const [key, json] of await readEntries(store, keys)) {
+    const collection = getCollectionName(key);
+    const schema = SCHEMAS.get(collection);
+    const entry = schema && decodeEntry(json, schema);
+    if (entry) {
+      records.push({
+        collection,
+        record: entry.value,
+        syncStatus: entry.syncStatus ?? 'unsent',
+      } as StoredRecord);
+    } else if (schema) {
+      unreadableKeys.push(key);
+    }
+  }
+  return { records, unreadableKeys };
+}
+
+/** The storage keys of those `candidates` that a tombstone has removed from `library`. */
+export function listDeletedKeys(
+  candidates: Changes,
+  library: Library,
+): string[] {
+  return DELETABLE_COLLECTIONS.flatMap(collection =>
+    candidates[collection]
+      .filter(({ id }) => !library[collection].has(id))
+      .map(({ id }) => `${collection}/${id}`),
+  );
+}
+
+export async function removeDeletedKeys(
+  store: KeyValueStore,
+  keys: string[],
+): Promise<void> {
+  try {
+    for (const batch of splitIntoBatches(keys)) {
+      await store.removeMany(batch);
+    }
+  } catch {
+    // The tombstone is stored, so the deletion holds and the next launch removes these keys.
+  }
+}

@@ -1,0 +1,69 @@
+import { getLocalDate } from '@reading-focus/domain/time';
+import type { Unsubscribe } from '../services/device/common';
+import { readValues } from '../services/storage/storedValues';
+import type { AppContext } from './appContext';
+import { reconcileBlocking } from './blocking';
+import { deviceValuesSchema } from './persistedValues';
+import { openDeviceStore } from './persistence';
+import { readProfile } from './profile';
+import { reconcileReminders, watchReminderInputs } from './reminders';
+import { advanceSession } from './session';
+
+const CLOCK_POLL_INTERVAL_MS = 1000;
+
+/** Reads storage into the state. If that fails no session is known, so apps are unblocked. */
+export async function loadApp(app: AppContext): Promise<void> {
+  await app.mutexes.storage.runExclusive(async () => {
+    try {
+      const { values, unreadableKeys } = await readValues(
+        openDeviceStore(app),
+        deviceValuesSchema,
+      );
+      const profile = await readProfile(app, values.identity);
+      app.store.setState({
+        ...values,
+        ...profile,
+        unreadableKeys: [...unreadableKeys, ...profile.unreadableKeys],
+        loadStatus: 'ready',
+      });
+    } catch {
+      app.store.setState({ loadStatus: 'failed' });
+    }
+  });
+  await reconcileBlocking(app);
+}
+
+/** Notices a new day and the end of the session's timer. */
+export async function pollClock(app: AppContext): Promise<void> {
+  const today = getLocalDate(app.services.clock.getCurrentTime());
+  if (today !== app.store.getState().today) {
+    app.store.setState({ today });
+  }
+  await advanceSession(app, 'tick');
+}
+
+/**
+ * Catches up with whatever changed in the background: time, time zone and permissions.
+ * Then polls the clock until the returned function is called.
+ */
+export function enterForeground(app: AppContext): Unsubscribe {
+  void Promise.allSettled([
+    pollClock(app),
+    reconcileBlocking(app),
+    reconcileReminders(app),
+    app.services.notificationScheduler.clearDelivered(),
+  ]);
+  const intervalId = setInterval(() => pollClock(app), CLOCK_POLL_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
+
+/** Starts what runs for as long as the loaded app does. */
+export function startWatchers(app: AppContext): Unsubscribe {
+  const subscriptions = [
+    app.services.networkMonitor.subscribe(isOnline =>
+      app.store.setState({ isOnline }),
+    ),
+    watchReminderInputs(app),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

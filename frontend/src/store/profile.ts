@@ -1,0 +1,96 @@
+import { createCheckInDraft } from '@reading-focus/domain/checkIn';
+import type { Library } from '@reading-focus/domain/library';
+import {
+  isSessionOpen,
+  transitionSession,
+} from '@reading-focus/domain/session';
+import { writeEntries } from '../services/storage/entry';
+import {
+  readRecords,
+  removeDeletedKeys,
+} from '../services/storage/storedRecords';
+import { encodeValues, readValues } from '../services/storage/storedValues';
+import type { AppContext } from './appContext';
+import { EMPTY_PROFILE, type ProfileState } from './appState';
+import {
+  profileValuesSchema,
+  type DeviceValues,
+  type Identity,
+  type ProfileValues,
+} from './persistedValues';
+import { openDeviceStore, openProfileStore } from './persistence';
+import { applyRecords } from './recordState';
+
+type SessionValues = Pick<ProfileValues, 'openSession' | 'checkInDraft'>;
+
+/** Brings a stored session up to `now`. One that could never be checked in is dropped, which unblocks. */
+function resumeSession(
+  { openSession, checkInDraft }: SessionValues,
+  library: Library,
+  now: Date,
+): SessionValues {
+  const book = openSession && library.books.get(openSession.bookId);
+  if (!openSession || !book || !isSessionOpen(openSession)) {
+    return { openSession: null, checkInDraft: null };
+  }
+  // The reply to a score request died with the process.
+  const idleSession = transitionSession(
+    openSession,
+    { type: 'finishScoring' },
+    now,
+  );
+  return {
+    openSession: transitionSession(idleSession, { type: 'tick' }, now),
+    checkInDraft:
+      checkInDraft?.sessionId === openSession.id
+        ? checkInDraft
+        : createCheckInDraft(openSession, book),
+  };
+}
+
+/** Reads the store of `identity`, and finishes any deletion that was interrupted. */
+export async function readProfile(
+  app: AppContext,
+  identity: Identity | null,
+): Promise<ProfileState> {
+  if (!identity) {
+    return EMPTY_PROFILE;
+  }
+  const profileStore = openProfileStore(app, identity);
+  const storedValues = await readValues(profileStore, profileValuesSchema);
+  const storedRecords = await readRecords(
+    profileStore,
+    await profileStore.getAllKeys(),
+  );
+  const { deletedKeys, ...recordState } = applyRecords(
+    EMPTY_PROFILE,
+    storedRecords.records,
+  );
+  await removeDeletedKeys(profileStore, deletedKeys);
+  return {
+    ...EMPTY_PROFILE,
+    ...recordState,
+    ...storedValues.values,
+    ...resumeSession(
+      storedValues.values,
+      recordState.library,
+      app.services.clock.getCurrentTime(),
+    ),
+    unreadableKeys: [
+      ...storedValues.unreadableKeys,
+      ...storedRecords.unreadableKeys,
+    ],
+  };
+}
+
+/** Stores `values` and replaces the profile in the state with that of the new identity, in one step. */
+export function switchIdentity(
+  app: AppContext,
+  values: Partial<DeviceValues> & Pick<DeviceValues, 'identity'>,
+): Promise<void> {
+  return app.mutexes.storage.runExclusive(async () => {
+    const profile = await readProfile(app, values.identity);
+    await writeEntries(openDeviceStore(app), encodeValues(values));
+    app.store.setState({ ...profile, ...values });
+  });
+}
