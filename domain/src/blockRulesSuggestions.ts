@@ -1,7 +1,7 @@
 import type { InstalledApp } from './blockRules';
 
-/** The kinds of app that are suggested as always allowed, in the picker's order. */
-export const SUGGESTION_KINDS = [
+/** The kinds of app that are suggested as always allowed. */
+const SUGGESTION_KINDS = [
   'reading',
   'maps',
   'banking',

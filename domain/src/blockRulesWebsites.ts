@@ -3,7 +3,7 @@ export const WEBSITE_CATEGORIES = [
   'video',
   'news',
   'shopping',
-  'games',
+  'game',
 ] as const;
 
 export type WebsiteCategory = (typeof WEBSITE_CATEGORIES)[number];
@@ -102,7 +102,7 @@ export const CATEGORY_DOMAINS: Record<WebsiteCategory, string[]> = {
     'vinted.com',
     'flipkart.com',
   ],
-  games: [
+  game: [
     'roblox.com',
     'chess.com',
     'poki.com',
