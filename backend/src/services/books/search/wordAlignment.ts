@@ -1,0 +1,166 @@
+import { countTypos, getSynonym, isMisspelledPrefix } from './spelling';
+import { isInitial, isStopWord } from './words';
+
+/** In the unit of `ranking.ts`. */
+const COSTS = {
+  synonym: 1,
+  spacing: 1.5,
+  wordOrder: 1.2,
+  unfinishedWord: 0.5,
+  oneTypo: 5,
+  twoTypos: 8,
+  extraStopWord: 3,
+  extraWord: 10,
+};
+
+/** `queryWordCount` words of the query that stand for `bookWordCount` words of the book. */
+interface WordMatch {
+  queryWordCount: number;
+  bookWordCount: number;
+  cost: number;
+  isUnfinished: boolean;
+}
+
+export type WordState = 'unmatched' | 'unfinished' | 'matched';
+
+export interface Alignment {
+  cost: number;
+  /** One state for each word of the book. */
+  states: WordState[];
+  /** Query words, other than stop words and initials, that the book lacks. */
+  extraWords: string[];
+}
+
+function createMatch(cost: number, fields?: Partial<WordMatch>): WordMatch {
+  return {
+    queryWordCount: 1,
+    bookWordCount: 1,
+    cost,
+    isUnfinished: false,
+    ...fields,
+  };
+}
+
+/** Matches equal letters whatever the spaces between them: "jk" and "j k", "mocking bird" and "mockingbird". */
+function matchLetters(
+  queryWords: string[],
+  queryIndex: number,
+  bookWords: string[],
+  bookIndex: number,
+): WordMatch | null {
+  let queryText = queryWords[queryIndex] ?? '';
+  let bookText = bookWords[bookIndex] ?? '';
+  if (queryText[0] !== bookText[0]) {
+    return null;
+  }
+  const match = createMatch(0);
+  while (queryText !== bookText) {
+    const nextQueryWord = queryWords[queryIndex + match.queryWordCount];
+    const nextBookWord = bookWords[bookIndex + match.bookWordCount];
+    if (bookText.startsWith(queryText)) {
+      if (nextQueryWord === undefined) {
+        const cost = match.cost + COSTS.unfinishedWord;
+        return { ...match, cost, isUnfinished: true };
+      }
+      queryText += nextQueryWord;
+      match.queryWordCount += 1;
+    } else if (queryText.startsWith(bookText) && nextBookWord !== undefined) {
+      bookText += nextBookWord;
+      match.bookWordCount += 1;
+    } else {
+      return null;
+    }
+    match.cost = COSTS.spacing;
+  }
+  return match;
+}
+
+function matchSpelling(
+  queryWord: string,
+  bookWord: string,
+  isLastWord: boolean,
+): WordMatch | null {
+  if (getSynonym(queryWord) === bookWord) {
+    return createMatch(COSTS.synonym);
+  }
+  const typoCount = countTypos(queryWord, bookWord);
+  if (typoCount !== null) {
+    return createMatch(typoCount === 1 ? COSTS.oneTypo : COSTS.twoTypos);
+  }
+  return isLastWord && isMisspelledPrefix(queryWord, bookWord)
+    ? createMatch(COSTS.oneTypo + COSTS.unfinishedWord, { isUnfinished: true })
+    : null;
+}
+
+/** Whether only stop words lie between `expectedIndex` and `bookIndex`. */
+function isInOrder(
+  bookWords: string[],
+  expectedIndex: number,
+  bookIndex: number,
+): boolean {
+  let index = expectedIndex;
+  while (index < bookIndex && isStopWord(bookWords[index] ?? '')) {
+    index += 1;
+  }
+  return index === bookIndex;
+}
+
+/** Gives each query word, from left to right, the cheapest book word that is still free. */
+export function alignWords(
+  queryWords: string[],
+  bookWords: string[],
+): Alignment {
+  const states = bookWords.map((): WordState => 'unmatched');
+  const extraWords: string[] = [];
+  let cost = 0;
+  let queryIndex = 0;
+  let expectedIndex = 0;
+
+  function findBestMatch(
+    queryWord: string,
+  ): (WordMatch & { bookIndex: number }) | null {
+    const isLastWord = queryIndex === queryWords.length - 1;
+    let bestMatch = null;
+    for (const [bookIndex, bookWord] of bookWords.entries()) {
+      const isNext = isInOrder(bookWords, expectedIndex, bookIndex);
+      // A stray "the" must not claim the one that a later query word needs.
+      const isStray = isStopWord(queryWord) && !isNext && bookIndex > 0;
+      if (states[bookIndex] !== 'unmatched' || isStray) {
+        continue;
+      }
+      const match: WordMatch | null =
+        matchLetters(queryWords, queryIndex, bookWords, bookIndex) ??
+        matchSpelling(queryWord, bookWord, isLastWord);
+      if (match) {
+        match.cost += isNext || queryIndex === 0 ? 0 : COSTS.wordOrder;
+        if (!bestMatch || match.cost < bestMatch.cost) {
+          bestMatch = { ...match, bookIndex };
+        }
+        if (match.cost === 0) {
+          break;
+        }
+      }
+    }
+    return bestMatch;
+  }
+
+  while (queryIndex < queryWords.length) {
+    const queryWord = queryWords[queryIndex] ?? '';
+    const match = findBestMatch(queryWord);
+    if (match) {
+      expectedIndex = match.bookIndex + match.bookWordCount;
+      states.fill('matched', match.bookIndex, expectedIndex);
+      if (match.isUnfinished) {
+        states[expectedIndex - 1] = 'unfinished';
+      }
+      cost += match.cost;
+    } else if (isStopWord(queryWord) || isInitial(queryWord)) {
+      cost += COSTS.extraStopWord;
+    } else {
+      cost += COSTS.extraWord;
+      extraWords.push(queryWord);
+    }
+    queryIndex += match?.queryWordCount ?? 1;
+  }
+  return { cost, states, extraWords };
+}
