@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier } from 'pg';
 import { runMigrations } from '../../backend/src/database/migrations';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+/** The SQLSTATE of a connection to a database that does not exist. */
+const INVALID_CATALOG_NAME = '3D000';
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ||
@@ -18,13 +22,45 @@ function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runAdminStatement(statement: string): Promise<void> {
-  const client = new Client(getDatabaseUrl('postgres'));
+async function runStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<void> {
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect();
   try {
     await client.query(statement);
   } finally {
     await client.end();
+  }
+}
+
+/** Runs `statement` in the maintenance database, as some cannot run in the database that they name. */
+export function runAdminStatement(statement: string): Promise<void> {
+  return runStatement(getDatabaseUrl('postgres'), statement);
+}
+
+function createDatabase(name: string): Promise<void> {
+  return runAdminStatement(
+    `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+  );
+}
+
+export async function createDevDatabaseIfMissing(): Promise<void> {
+  try {
+    await runStatement(DEV_DATABASE_URL, 'SELECT 1');
+  } catch (error) {
+    if (!(
+      error instanceof DatabaseError && error.code === INVALID_CATALOG_NAME
+    )) {
+      throw error;
+    }
+    await createDatabase(
+      decodeURI(new URL(DEV_DATABASE_URL).pathname.slice(1)),
+    );
   }
 }
 
@@ -36,9 +72,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     drop: () =>
       runAdminStatement(`DROP DATABASE ${escapeIdentifier(name)} WITH (FORCE)`),
   };
-  await runAdminStatement(
-    `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
-  );
+  await createDatabase(name);
   try {
     await runMigrations(database.url);
   } catch (error) {

@@ -1,32 +1,52 @@
-import { systemClock } from '../../backend/src/clock';
-import { createPool } from '../../backend/src/database/pool';
-import type { AppDependencies } from '../../backend/src/dependencies';
-import { createLogger } from '../../backend/src/logger';
+import {
+  normalizeEnvironment,
+  parseEnvironment,
+} from '../../backend/src/config/environment';
+import {
+  serverConfigSchema,
+  type ServerConfig,
+} from '../../backend/src/config/serverConfig';
+import {
+  createServerDependencies,
+  type AppDependencies,
+} from '../../backend/src/dependencies';
+import { DEV_DATABASE_URL } from './databases';
+import { devIdentityProviders, fakeAppleTokenClient } from './devIdentity';
 import { createFakeLanguageModel } from './fakeLanguageModel';
+import { createFakePurchaseVerifier } from './fakePurchaseVerifier';
 
-const DEV_RATE_LIMIT = 1_000_000;
+/** Out of reach for a test suite or a benchmark, whose requests all come from one address. */
+const RATE_LIMIT = '1000000';
 
-/** A real pool on `databaseUrl`, with a fake for every other service. */
+const DEFAULT_ENVIRONMENT = {
+  DATABASE_URL: DEV_DATABASE_URL,
+  HOST: '127.0.0.1',
+  LOG_LEVEL: 'warn',
+  RATE_LIMIT_PER_MINUTE: RATE_LIMIT,
+  LLM_RATE_LIMIT_PER_HOUR: RATE_LIMIT,
+  LLM_GUEST_RATE_LIMIT_PER_HOUR: RATE_LIMIT,
+};
+
+export function loadDevConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  return parseEnvironment(serverConfigSchema, {
+    ...DEFAULT_ENVIRONMENT,
+    ...normalizeEnvironment(environment),
+  });
+}
+
+/** A real database pool, with a fake for every other service. */
 export function createDevDependencies(
-  databaseUrl: string,
+  config: ServerConfig,
   overrides: Partial<AppDependencies> = {},
 ): AppDependencies {
-  const logger = overrides.logger ?? createLogger('warn');
   return {
-    pool: createPool(
-      { databaseUrl, poolSize: 10, statementTimeoutMs: 10_000 },
-      logger,
-    ),
-    clock: systemClock,
-    logger,
+    ...createServerDependencies(config, overrides.logger),
+    identityProviders: devIdentityProviders,
+    appleTokenClient: fakeAppleTokenClient,
     languageModel: createFakeLanguageModel(),
-    purchaseVerifier: { verifyPurchase: async () => null },
+    purchaseVerifier: createFakePurchaseVerifier(),
+    // Constant, so that a restart signs nobody out, and shorter than production accepts.
     tokenSigningSecret: 'dev-only',
-    trustedProxyCount: 0,
-    rateLimitPerMinute: DEV_RATE_LIMIT,
-    llmRateLimitPerHour: DEV_RATE_LIMIT,
-    llmGuestRateLimitPerHour: DEV_RATE_LIMIT,
-    coverUrlTemplate: null,
     ...overrides,
   };
 }

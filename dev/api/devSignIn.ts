@@ -1,22 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  AuthProvider,
-  AuthResponse,
+import {
+  authResponseSchema,
+  type AuthProvider,
+  type AuthResponse,
 } from '@reading-focus/domain/api/auth';
-import { signAccessToken } from '../../backend/src/services/auth/accessToken';
-import type { DevServer } from './devServer';
+
+async function postJson(url: string, body: unknown): Promise<unknown> {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  if (!response.ok) {
+    throw new Error(
+      `POST ${url} failed with status ${response.status}: ${await response.text()}`,
+    );
+  }
+  return response.json();
+}
 
 /** Signs in to a dev API. Without `subject` it creates a new account. */
 export async function signIn(
-  server: DevServer,
+  { baseUrl }: { baseUrl: string },
   subject: string = randomUUID(),
   provider: AuthProvider = 'google',
 ): Promise<AuthResponse> {
-  const { rows } = await server.dependencies.pool.query(
-    `INSERT INTO users (auth_provider, subject) VALUES ($1, $2)
-     ON CONFLICT (auth_provider, subject) DO UPDATE SET subject = $2 RETURNING id`,
-    [provider, subject],
+  const signInRequest = await postJson(`${baseUrl}/dev/identity-token`, {
+    provider,
+    subject,
+  });
+  return authResponseSchema.parse(
+    await postJson(`${baseUrl}/auth/${provider}`, signInRequest),
   );
-  const accessToken = await signAccessToken(server.dependencies, rows[0].id);
-  return { accessToken, refreshToken: accessToken, user: rows[0] };
 }

@@ -4,25 +4,44 @@ export const databaseUrlSchema = z
   .string()
   .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
 
-/** Validates environment variables, treating an empty one as unset. The error names each invalid one. */
+export const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+/** Trims each value and drops the empty ones, such as those left blank in a copy of `.env.example`. */
+export function normalizeEnvironment(
+  environment: NodeJS.ProcessEnv,
+): NodeJS.ProcessEnv {
+  return Object.fromEntries(
+    Object.entries(environment)
+      .map(([name, value]) => [name, value?.trim()])
+      .filter(([, value]) => value),
+  );
+}
+
+/** Throws an error that names every invalid variable and none of their values. */
 export function parseEnvironment<T>(
   schema: z.ZodType<T>,
   environment: NodeJS.ProcessEnv = process.env,
 ): T {
-  const variables = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [
-      name,
-      value?.trim() || undefined,
-    ]),
-  );
-  const result = schema.safeParse(variables, {
+  const result = schema.safeParse(normalizeEnvironment(environment), {
     error: issue => (issue.input === undefined ? 'is required' : undefined),
   });
   if (!result.success) {
-    const messages = result.error.issues.map(
-      ({ path, message }) => `${path.join('.')}: ${message}`,
+    const lines = result.error.issues.map(
+      ({ path, message }) => `  ${path.join('.')}: ${message}`,
     );
-    throw new Error(`Invalid configuration. ${messages.join('; ')}`);
+    throw new Error(['Invalid configuration:', ...lines].join('\n'));
   }
   return result.data;
+}
+
+/** Returns null if no variable starts with `prefix`; otherwise all of `schema` must be valid. */
+export function parseOptionalGroup<T>(
+  prefix: string,
+  schema: z.ZodType<T>,
+  environment: NodeJS.ProcessEnv,
+): T | null {
+  const names = Object.keys(normalizeEnvironment(environment));
+  return names.some(name => name.startsWith(prefix))
+    ? parseEnvironment(schema, environment)
+    : null;
 }

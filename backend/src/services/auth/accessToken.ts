@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@reading-focus/domain/time';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
-import { MINUTE_MS } from '@reading-focus/domain/time';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const ALGORITHM = 'HS256';
