@@ -57,7 +57,10 @@ export async function findRelatedEntries(
       continue;
     }
     addId(collection, record.id);
-    addId('deletions', record.id);
+    // A window is never deleted, and its id is not a UUID.
+    if (collection !== 'readingWindows') {
+      addId('deletions', record.id);
+    }
     if ('bookId' in record) {
       addId('deletions', record.bookId);
     }
