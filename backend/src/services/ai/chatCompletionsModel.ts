@@ -21,6 +21,7 @@ export interface ChatCompletionsOptions {
 
 // The API's 504 has to reach the app before the app's own timeout.
 const DEFAULT_TIMEOUT_MS = AI_TIMEOUT_MS - 2_000;
+const TIMEOUT_REASON = Symbol('timeout');
 const MAX_REPLY_TOKENS = 1_024;
 
 function createResponseFormat(
@@ -85,8 +86,12 @@ export function createChatCompletionsModel(
     signal?: AbortSignal,
   ): Promise<string> {
     // The SDK's own timeout stops at the response headers; this one covers the body too.
-    const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    // `AbortSignal.any` would be shorter, but on Node.js 20 it leaks with the SDK's listener.
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(TIMEOUT_REASON), timeoutMs);
+    signal?.addEventListener('abort', () => controller.abort());
     try {
+      signal?.throwIfAborted();
       const response = await client.chat.completions
         .create(
           {
@@ -100,21 +105,19 @@ export function createChatCompletionsModel(
             temperature: 0,
             ...requestFields,
           },
-          {
-            signal: signal
-              ? AbortSignal.any([signal, timeoutSignal])
-              : timeoutSignal,
-          },
+          { signal: controller.signal },
         )
         .asResponse();
       return await response.text();
     } catch (error) {
-      throw timeoutSignal.aborted
+      throw controller.signal.reason === TIMEOUT_REASON
         ? new HttpError(
             'dependency_timeout',
             `the model server did not answer within ${timeoutMs} ms`,
           )
         : createUnavailableError(error);
+    } finally {
+      clearTimeout(timer);
     }
   }
 

@@ -1,6 +1,6 @@
 import { AI_TIMEOUT_MS } from '@reading-focus/domain/api/ai';
 import { FREE_SUMMARIES_PER_DAY } from '@reading-focus/domain/limits';
-import type { LocalDate } from '@reading-focus/domain/time';
+import { getLocalDateInZone } from '../../clock';
 import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
 import {
@@ -15,12 +15,6 @@ import {
 
 export type SummaryDependencies = SubscriptionDependencies &
   Pick<AppDependencies, 'languageModel'>;
-
-/** Uses Intl, which validated `timeZone`; PostgreSQL's list of zone names differs. */
-function getDateInTimeZone(time: Date, timeZone: string): LocalDate {
-  // The Swedish date format is YYYY-MM-DD.
-  return time.toLocaleDateString('sv-SE', { timeZone });
-}
 
 /** Rewrites `note`, within a free account's daily quota. The app enforces a guest's quota. */
 export async function summarizeNote(
@@ -38,7 +32,7 @@ export async function summarizeNote(
   const now = clock.getCurrentTime();
   const lease = {
     userId,
-    localDate: getDateInTimeZone(now, await getTimeZone(pool, userId)),
+    localDate: getLocalDateInZone(now, await getTimeZone(pool, userId)),
     expiresAt: new Date(now.getTime() + AI_TIMEOUT_MS),
   };
   if (!(await acquireSummaryLease(pool, lease, now))) {
