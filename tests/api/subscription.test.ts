@@ -201,6 +201,21 @@ describe('stored expiry', () => {
     assert.equal(await isPremiumAtSignIn(), true);
   });
 
+  it('is not overwritten by a slow recheck after a new purchase', async () => {
+    clock.setTime(new Date(EXPIRES_AT.getTime() - 1));
+    const { accessToken } = await api.signIn('buyer');
+    clock.setTime(EXPIRES_AT);
+    verifyPurchase.mock.mockImplementation(async () => {
+      setStorePurchase({ expiresAt: RENEWED_EXPIRES_AT });
+      await api.request('PUT', '/subscription', { accessToken, body: PROOF });
+      return null;
+    });
+
+    await api.signIn('buyer');
+
+    assert.equal(await isPremiumAtSignIn(), true);
+  });
+
   describe('during a store outage', () => {
     beforeEach(() => {
       clock.setTime(EXPIRES_AT);

@@ -35,3 +35,16 @@ export async function upsertSubscription(
   );
   return rowCount === 1;
 }
+
+/** Does nothing if another request has stored a newer answer since the check fell due. */
+export async function updateDueSubscription(
+  database: Queryable,
+  { billingProvider, purchaseToken, expiresAt, nextCheckAt }: Subscription,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `UPDATE subscriptions SET expires_at = $3, next_check_at = $4
+     WHERE billing_provider = $1 AND purchase_token = $2 AND next_check_at <= $5`,
+    [billingProvider, purchaseToken, expiresAt, nextCheckAt, now],
+  );
+}

@@ -5,6 +5,7 @@ import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
 import {
   listSubscriptions,
+  updateDueSubscription,
   upsertSubscription,
   type Subscription,
 } from './subscription.repository';
@@ -36,7 +37,6 @@ function createSubscription(
 /** Asks the store again if the subscription's next check is due. */
 async function refreshSubscription(
   { pool, logger, purchaseVerifier }: SubscriptionDependencies,
-  userId: string,
   subscription: Subscription,
   now: Date,
 ): Promise<Subscription> {
@@ -60,7 +60,7 @@ async function refreshSubscription(
       nextCheckAt: getRecheckTime(now),
     };
   }
-  await upsertSubscription(pool, userId, refreshedSubscription);
+  await updateDueSubscription(pool, refreshedSubscription, now);
   return refreshedSubscription;
 }
 
@@ -76,7 +76,7 @@ export async function isPremiumUser(
   );
   const subscriptions = await Promise.all(
     storedSubscriptions.map(subscription =>
-      refreshSubscription(dependencies, userId, subscription, now),
+      refreshSubscription(dependencies, subscription, now),
     ),
   );
   // A past expiry survives a refresh only when the store gave no answer.
