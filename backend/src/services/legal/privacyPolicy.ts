@@ -29,6 +29,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Finding books',
       paragraphs: [
         'Searches and scanned ISBNs go to our own catalog and aren’t saved to your account. Covers may load from a separate image host, which then sees your network address.',
+        'Barcodes are read on your phone by Google’s ML Kit, which may send Google performance data, but no images.',
       ],
     },
     {
@@ -46,7 +47,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Keeping the service running',
       paragraphs: [
-        'To limit abuse, we briefly count requests for each account or network address. Our logs record which feature was called, when, and whether it worked.',
+        'To limit abuse, we briefly count requests for each account or network address. Our logs record which feature was used or ISBN looked up, when, and whether it worked, but not by whom.',
       ],
     },
     {
