@@ -162,7 +162,7 @@ describe('daily summary quota', () => {
     assert.equal((await requestSummary()).status, 200);
   });
 
-  const MINUTE_BOUNDARIES = [
+  const MIDNIGHT_CASES = [
     ['resets at UTC midnight without settings', null, '23:59', 200],
     ["resets at the account's midnight", 'America/Los_Angeles', '07:59', 200],
     [
@@ -173,7 +173,7 @@ describe('daily summary quota', () => {
     ],
     ['follows a zone name that only Intl knows', 'CTT', '15:59', 200],
   ] as const;
-  for (const [name, timeZone, utcTime, expectedStatus] of MINUTE_BOUNDARIES) {
+  for (const [name, timeZone, utcTime, expectedStatus] of MIDNIGHT_CASES) {
     it(name, async () => {
       const accessToken = await createAccount(`2030-03-01T${utcTime}:00Z`);
       if (timeZone) {
