@@ -100,7 +100,7 @@ CREATE TABLE catalog_spellings (
 CREATE INDEX catalog_spellings_key ON catalog_spellings (spelling_key, popularity_rank)
   INCLUDE (word);
 CREATE INDEX catalog_spellings_long_words ON catalog_spellings (left(word, 1), popularity_rank)
-  INCLUDE (word) WHERE spelling_key = word AND length(word) >= 6;
+  INCLUDE (word) WHERE spelling_key = word AND length(word) >= 5;
 
 -- Down Migration
 

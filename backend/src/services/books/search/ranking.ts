@@ -13,7 +13,7 @@ const COSTS = {
   titleStart: 4.5,
   titleStartWithoutStopWord: 5.2,
   titleFragment: 6.2,
-  omittedWord: 0.1,
+  omittedWord: 0.2,
   fullNameOnly: 0.5,
   surnameOnly: 3.5,
   nameFragmentOnly: 6.5,
@@ -21,6 +21,7 @@ const COSTS = {
   nameFragmentBesideTitle: 2,
 };
 const MAX_COUNTED_OMITTED_WORDS = 6;
+const MAX_NAME_PARTICLE_LENGTH = 3;
 /** Results that cost this much more than the best one are noise. */
 const MAX_COST_DIFFERENCE = 9;
 const SUBTITLE_SEPARATOR = /[:;(]|, or\b| [-–—] /;
@@ -73,13 +74,23 @@ function getTitleCost(
     : COSTS.titleStart + lengthCost;
 }
 
-/** The cost of naming an author by the words in `states`; infinite if the query has none of them. */
-function getAuthorCost(states: WordState[], hasTitle: boolean): number {
+/** The cost of the part of an author's name that the query has; infinite if it has none. */
+function getAuthorCost(
+  words: string[],
+  states: WordState[],
+  hasTitle: boolean,
+): number {
   const typedCount = states.filter(state => state !== 'unmatched').length;
   if (typedCount === 0) {
     return Infinity;
   }
-  const hasSurname = states.includes('matched', states.length > 1 ? 1 : 0);
+  // "García" in "Gabriel García Márquez" counts; "du" or an initial does not.
+  const hasSurname = words.some(
+    (word, index) =>
+      states[index] === 'matched' &&
+      (index === words.length - 1 ||
+        (index > 0 && word.length > MAX_NAME_PARTICLE_LENGTH)),
+  );
   if (hasTitle) {
     return hasSurname ? COSTS.nameBesideTitle : COSTS.nameFragmentBesideTitle;
   }
@@ -111,7 +122,7 @@ function scoreCandidate(
   const titleCost = hasTitle ? getTitleCost(title, titleWords, titleStates) : 0;
   const authorCost = Math.min(
     ...authorWordLists.map(words =>
-      getAuthorCost(remainingStates.splice(0, words.length), hasTitle),
+      getAuthorCost(words, remainingStates.splice(0, words.length), hasTitle),
     ),
   );
   const hasAuthor = Number.isFinite(authorCost);

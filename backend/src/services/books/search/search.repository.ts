@@ -12,7 +12,7 @@ export interface CandidateFilter {
   /** tsquery literals. */
   termQueries: string[];
   titleKeys: string[];
-  titleKeyPrefix: string;
+  titleKeyPrefix: string | null;
 }
 
 export interface Candidate extends BookRow {
@@ -87,7 +87,7 @@ export async function findLongWords(
     text: `
       SELECT to_json(ARRAY(
         SELECT word FROM catalog_spellings
-        WHERE spelling_key = word AND length(word) >= 6 AND left(word, 1) = left($1, 1)
+        WHERE spelling_key = word AND length(word) >= 5 AND left(word, 1) = left($1, 1)
         ORDER BY popularity_rank LIMIT ${MAX_SCANNED_LONG_WORDS}
       )) AS words`,
     values: [word],

@@ -16,12 +16,13 @@ import {
   isMisspelledPrefix,
   MIN_LENGTH_FOR_TWO_TYPOS,
 } from './spelling';
+import { TYPO_COST } from './wordAlignment';
 import { isStopWord, splitWords } from './words';
 
 const MAX_QUERY_WORD_COUNT = 20;
 const MAX_KNOWN_WORD_CORRECTIONS = 4;
 const MAX_UNKNOWN_WORD_CORRECTIONS = 16;
-/** Above this cost (see `ranking.ts`) the best match is worse than a whole title with one typo. */
+/** A match that costs more (see `ranking.ts`) may hide a better one that the strict filter missed. */
 const MAX_CONVINCING_COST = 8;
 
 async function lookUpWords(pool: Pool, texts: string[]): Promise<QueryWord[]> {
@@ -35,7 +36,7 @@ async function lookUpWords(pool: Pool, texts: string[]): Promise<QueryWord[]> {
         0,
         isKnown ? MAX_KNOWN_WORD_CORRECTIONS : MAX_UNKNOWN_WORD_CORRECTIONS,
       );
-    return { text, isKnown, corrections };
+    return { text, isLast: index === texts.length - 1, isKnown, corrections };
   });
 }
 
@@ -57,7 +58,7 @@ async function addDistantCorrections(
     .filter(
       longWord =>
         countTypos(word.text, longWord) === 2 ||
-        (word === words.at(-1) && isMisspelledPrefix(word.text, longWord)),
+        (word.isLast && isMisspelledPrefix(word.text, longWord)),
     )
     .slice(0, MAX_UNKNOWN_WORD_CORRECTIONS);
   return words.with(words.indexOf(word), {
@@ -80,7 +81,10 @@ export async function searchTitles(
     texts,
     await findCandidates(pool, createStrictFilter(words)),
   );
-  if (strictRanking.lowestCost <= MAX_CONVINCING_COST) {
+  // Each unknown word costs any title a typo; the limit already allows for one.
+  const unknownCount = words.filter(word => !word.isKnown).length;
+  const unavoidableCost = Math.max(0, unknownCount - 1) * TYPO_COST;
+  if (strictRanking.lowestCost - unavoidableCost <= MAX_CONVINCING_COST) {
     return strictRanking.candidates;
   }
   const relaxedCandidates = await findCandidates(

@@ -1,5 +1,5 @@
 const MIN_LENGTH_FOR_ONE_TYPO = 3;
-export const MIN_LENGTH_FOR_TWO_TYPOS = 6;
+export const MIN_LENGTH_FOR_TWO_TYPOS = 5;
 const MIN_LENGTH_FOR_PREFIX_TYPO = 5;
 
 const NUMBER = /^\d+$/;
@@ -32,30 +32,37 @@ export function getSynonym(word: string): string | undefined {
   return SYNONYMS.get(word);
 }
 
-/** An edit inserts, deletes or replaces a character, or swaps two adjacent ones. */
-function isWithinEdits(a: string, b: string, maxEdits: number): boolean {
-  if (a === b) {
-    return true;
-  }
-  if (maxEdits === 0 || Math.abs(a.length - b.length) > maxEdits) {
+/**
+ * Compares `a` from `aStart` with `b` from `bStart`. An edit inserts, deletes or
+ * replaces a character, or swaps two adjacent ones.
+ */
+function isWithinEdits(
+  a: string,
+  b: string,
+  maxEdits: number,
+  aStart = 0,
+  bStart = 0,
+): boolean {
+  if (Math.abs(a.length - aStart - (b.length - bStart)) > maxEdits) {
     return false;
   }
-  let index = 0;
-  while (a[index] === b[index]) {
-    index += 1;
+  let aIndex = aStart;
+  let bIndex = bStart;
+  while (aIndex < a.length && a.charCodeAt(aIndex) === b.charCodeAt(bIndex)) {
+    aIndex += 1;
+    bIndex += 1;
   }
-  const matchesAfter = (aOffset: number, bOffset: number): boolean =>
-    isWithinEdits(
-      a.slice(index + aOffset),
-      b.slice(index + bOffset),
-      maxEdits - 1,
-    );
-  const isSwap = a[index] === b[index + 1] && a[index + 1] === b[index];
+  if (aIndex === a.length || bIndex === b.length) {
+    return true;
+  }
+  const remainingEdits = maxEdits - 1;
   return (
-    matchesAfter(1, 1) ||
-    matchesAfter(1, 0) ||
-    matchesAfter(0, 1) ||
-    (isSwap && matchesAfter(2, 2))
+    isWithinEdits(a, b, remainingEdits, aIndex + 1, bIndex + 1) ||
+    isWithinEdits(a, b, remainingEdits, aIndex + 1, bIndex) ||
+    isWithinEdits(a, b, remainingEdits, aIndex, bIndex + 1) ||
+    (a[aIndex] === b[bIndex + 1] &&
+      a[aIndex + 1] === b[bIndex] &&
+      isWithinEdits(a, b, remainingEdits, aIndex + 2, bIndex + 2))
   );
 }
 

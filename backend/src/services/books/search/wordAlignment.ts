@@ -1,17 +1,25 @@
 import { countTypos, getSynonym, isMisspelledPrefix } from './spelling';
 import { isInitial, isStopWord } from './words';
 
-/** In the unit of `ranking.ts`. */
+// Costs are in the unit that `ranking.ts` describes.
+export const TYPO_COST = 5;
 const COSTS = {
   synonym: 1,
   spacing: 1.5,
   wordOrder: 1.2,
   unfinishedWord: 0.5,
-  oneTypo: 5,
+  oneTypo: TYPO_COST,
   twoTypos: 8,
-  extraStopWord: 3,
+  extraLeadingStopWord: 2.5,
+  extraMinorWord: 4,
+  extraTrailingMinorWord: 7.5,
   extraWord: 10,
 };
+
+/** Words that people add to a title or put between title and author. */
+const FILLER_WORDS = new Set(
+  'by book books novel series paperback hardcover ebook pdf'.split(' '),
+);
 
 /** `queryWordCount` words of the query that stand for `bookWordCount` words of the book. */
 interface WordMatch {
@@ -27,7 +35,7 @@ export interface Alignment {
   cost: number;
   /** One state for each word of the book. */
   states: WordState[];
-  /** Query words, other than stop words and initials, that the book lacks. */
+  /** Query words, other than minor ones, that the book lacks. */
   extraWords: string[];
 }
 
@@ -105,6 +113,27 @@ function isInOrder(
   return index === bookIndex;
 }
 
+/** The cost of a minor query word that the book lacks, or null if the word is not minor. */
+function getMinorWordCost(
+  queryWords: string[],
+  queryIndex: number,
+): number | null {
+  const word = queryWords[queryIndex] ?? '';
+  if (FILLER_WORDS.has(word)) {
+    return COSTS.extraMinorWord;
+  }
+  if (!isStopWord(word) && !isInitial(word)) {
+    return null;
+  }
+  if (queryIndex === 0 && isStopWord(word)) {
+    return COSTS.extraLeadingStopWord;
+  }
+  // "the giver of" is on its way to a longer title than "The Giver".
+  return queryIndex === queryWords.length - 1
+    ? COSTS.extraTrailingMinorWord
+    : COSTS.extraMinorWord;
+}
+
 /** Gives each query word, from left to right, the cheapest book word that is still free. */
 export function alignWords(
   queryWords: string[],
@@ -154,11 +183,12 @@ export function alignWords(
         states[expectedIndex - 1] = 'unfinished';
       }
       cost += match.cost;
-    } else if (isStopWord(queryWord) || isInitial(queryWord)) {
-      cost += COSTS.extraStopWord;
     } else {
-      cost += COSTS.extraWord;
-      extraWords.push(queryWord);
+      const minorWordCost = getMinorWordCost(queryWords, queryIndex);
+      if (minorWordCost === null) {
+        extraWords.push(queryWord);
+      }
+      cost += minorWordCost ?? COSTS.extraWord;
     }
     queryIndex += match?.queryWordCount ?? 1;
   }
