@@ -1,5 +1,6 @@
 import type { User } from '@reading-focus/domain/api/auth';
-import { DEFAULT_DAILY_TARGET_MIN } from '@reading-focus/domain/limits';
+import { EMPTY_LIBRARY } from '@reading-focus/domain/library';
+import { getSettings } from '@reading-focus/domain/settings';
 import { getLocalDateInZone } from '../../clock';
 import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
@@ -17,12 +18,6 @@ import {
 export type AccountDependencies = SubscriptionDependencies &
   Pick<AppDependencies, 'appleTokenClient'>;
 
-const DEFAULT_SETTINGS = {
-  dailyTargetMin: DEFAULT_DAILY_TARGET_MIN,
-  timezone: 'UTC',
-  analyticsOptIn: true,
-};
-
 export async function getUser(
   dependencies: AccountDependencies,
   userId: string,
@@ -33,15 +28,18 @@ export async function getUser(
     throw new HttpError('unauthorized', 'the account was deleted');
   }
   const { authProvider, displayName, createdAt } = storedUser;
-  const settings = storedUser.settings ?? DEFAULT_SETTINGS;
-  const today = getLocalDateInZone(clock.getCurrentTime(), settings.timezone);
+  const { dailyTargetMin, timezone, analyticsOptIn } =
+    storedUser.settings ?? getSettings(EMPTY_LIBRARY);
+  const today = getLocalDateInZone(clock.getCurrentTime(), timezone);
   return {
     id: userId,
     authProvider,
     displayName,
     createdAt: createdAt.toISOString(),
     isPremium: await isPremiumUser(dependencies, userId),
-    ...settings,
+    dailyTargetMin,
+    timezone,
+    analyticsOptIn,
     emergencyUnlocksThisMonth: await countEmergencyUnlocks(pool, userId, today),
   };
 }
