@@ -38,7 +38,7 @@ export function groupEntries(entries: ChangeEntry[]): Changes {
   return changes;
 }
 
-/** Identifies a record among all records of one user. */
+/** Identifies a record among all of one user's: `settings`, or `<collection>/<record key>`. */
 export function getEntryKey({ collection, record }: ChangeEntry): string {
   return collection === 'settings'
     ? collection

@@ -8,8 +8,13 @@ interface MergedNote {
   conflictCopy?: Note;
 }
 
+/** Identifies one text of one note. */
+export function getNoteTextId({ id, text }: Note): string {
+  return deriveId(id, text);
+}
+
 function createConflictCopy(loser: Note): Note {
-  return { ...loser, id: deriveId(loser.id, loser.text), baseUpdatedAt: null };
+  return { ...loser, id: getNoteTextId(loser), baseUpdatedAt: null };
 }
 
 /** Keeps the newest version. Unless `incoming` started from `stored`, a different losing text is kept too. */

@@ -99,13 +99,11 @@ export function resetBlocking(app: AppContext): Promise<void> {
   return reconcileBlocking(app);
 }
 
-/** Resolves with whether the user granted permission. */
 export async function requestBlockingPermission(
   app: AppContext,
-): Promise<boolean> {
+): Promise<void> {
   await app.services.appBlocker.requestPermission();
   await reconcileBlocking(app);
-  return app.store.getState().blockerStatus?.permission === 'approved';
 }
 
 export async function saveSelection(

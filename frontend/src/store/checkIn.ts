@@ -30,6 +30,20 @@ export async function updateDraft(
   }
 }
 
+export async function tickChapter(
+  app: AppContext,
+  chapterId: string,
+  isTicked: boolean,
+): Promise<void> {
+  const { checkInDraft } = app.store.getState();
+  if (checkInDraft) {
+    const otherIds = checkInDraft.chapterIds.filter(id => id !== chapterId);
+    await updateDraft(app, checkInDraft.sessionId, {
+      chapterIds: isTicked ? [...otherIds, chapterId] : otherIds,
+    });
+  }
+}
+
 /** Any failure counts as a failed attempt, so no server state can keep the user locked out. */
 export async function scoreCheckIn(app: AppContext): Promise<void> {
   const checkIn = selectCheckIn(app.store.getState());

@@ -1,4 +1,5 @@
 import { userSchema } from '@reading-focus/domain/api/auth';
+import { changesSchema } from '@reading-focus/domain/api/sync';
 import { checkInDraftSchema } from '@reading-focus/domain/checkIn';
 import { sessionSchema } from '@reading-focus/domain/records';
 import { localDateSchema, timestampSchema } from '@reading-focus/domain/time';
@@ -14,6 +15,8 @@ const identitySchema = z.discriminatedUnion('type', [
 export const deviceValuesSchema = z.object({
   /** Null shows Welcome. */
   identity: identitySchema.nullable().default(null),
+  /** The account that the guest's records are moving to. Set until the guest's store is cleared. */
+  linkingUser: userSchema.nullable().default(null),
   isOnboarded: z.boolean().default(false),
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
   isHapticsEnabled: z.boolean().default(true),
@@ -36,6 +39,16 @@ export const profileValuesSchema = z.object({
   syncCursor: z.string().nullable().default(null),
   /** Null until a sync has pulled the whole account. */
   lastSyncedAt: timestampSchema.nullable().default(null),
+  /** The note texts of a push whose response has not arrived; see `getNoteTextId`. */
+  unconfirmedTextIds: z.array(z.string()).default([]),
+  /** Pulled changes that wait for the open session to close. */
+  deferredChanges: changesSchema.nullable().default(null),
+  /** The phone's time zone when it was last written to the account's settings. */
+  reportedTimeZone: z.string().nullable().default(null),
+  /** True until the records of a linked guest have been pushed. */
+  hasGuestRecords: z.boolean().default(false),
+  /** True while a request to delete the account may have succeeded unnoticed. */
+  isDeletionUnconfirmed: z.boolean().default(false),
 });
 
 export type Identity = z.infer<typeof identitySchema>;

@@ -11,7 +11,7 @@ import {
 } from '../services/storage/storedRecords';
 import { encodeValues, readValues } from '../services/storage/storedValues';
 import type { AppContext } from './appContext';
-import { EMPTY_PROFILE, type ProfileState } from './appState';
+import { EMPTY_PROFILE, type AppState, type ProfileState } from './appState';
 import {
   profileValuesSchema,
   type DeviceValues,
@@ -83,14 +83,49 @@ export async function readProfile(
   };
 }
 
-/** Stores `values` and replaces the profile in the state with that of the new identity, in one step. */
-export function switchIdentity(
+/**
+ * Stores `values` and replaces the profile in the state with that of the new identity, in one step.
+ * The caller holds the storage mutex.
+ */
+export async function switchIdentity(
   app: AppContext,
   values: Partial<DeviceValues> & Pick<DeviceValues, 'identity'>,
 ): Promise<void> {
+  const profile = await readProfile(app, values.identity);
+  await writeEntries(openDeviceStore(app), encodeValues(values));
+  app.store.setState({ ...profile, ...values, syncActivity: 'idle' });
+}
+
+/**
+ * Erases the current identity's store, and resets the device values in `defaults` by removing their keys,
+ * which works on a full disk. The caller holds the storage mutex.
+ */
+export async function eraseProfile(
+  app: AppContext,
+  defaults: Partial<DeviceValues> & Pick<DeviceValues, 'identity'>,
+): Promise<void> {
+  const { identity } = app.store.getState();
+  if (identity) {
+    await openProfileStore(app, identity).clear();
+  }
+  app.store.setState({ ...EMPTY_PROFILE, ...defaults, syncActivity: 'idle' });
+  await openDeviceStore(app).removeMany(Object.keys(defaults));
+}
+
+/** Runs `change` under the storage mutex, unless a session is open: a session belongs to the identity that started it. */
+export function changeIdentity(
+  app: AppContext,
+  change: (state: AppState) => Promise<void>,
+): Promise<void> {
   return app.mutexes.storage.runExclusive(async () => {
-    const profile = await readProfile(app, values.identity);
-    await writeEntries(openDeviceStore(app), encodeValues(values));
-    app.store.setState({ ...profile, ...values });
+    const state = app.store.getState();
+    if (!state.openSession) {
+      await change(state);
+    }
   });
+}
+
+/** Null for a guest, and on Welcome. */
+export function selectUserId({ identity }: AppState): string | null {
+  return identity?.type === 'account' ? identity.user.id : null;
 }

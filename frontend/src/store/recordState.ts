@@ -1,7 +1,6 @@
+import { getEntryKey, groupEntries } from '@reading-focus/domain/changeEntries';
 import { applyChanges, listRecords } from '@reading-focus/domain/library';
 import {
-  collectChanges,
-  getStorageKey,
   listDeletedKeys,
   type StoredRecord,
 } from '../services/storage/storedRecords';
@@ -19,7 +18,7 @@ export function applyRecords(
       deletedKeys: [],
     };
   }
-  const changes = collectChanges(records);
+  const changes = groupEntries(records);
   const library = applyChanges(previous.library, changes);
   const candidates =
     changes.deletions.length > 0
@@ -32,9 +31,9 @@ export function applyRecords(
   const pendingRecords = new Map(previous.pendingRecords);
   for (const stored of records) {
     if (stored.syncStatus === 'synced') {
-      pendingRecords.delete(getStorageKey(stored));
+      pendingRecords.delete(getEntryKey(stored));
     } else {
-      pendingRecords.set(getStorageKey(stored), stored);
+      pendingRecords.set(getEntryKey(stored), stored);
     }
   }
   deletedKeys.forEach(key => pendingRecords.delete(key));

@@ -1,12 +1,11 @@
 import {
-  COLLECTION_NAMES,
-  createChanges,
-  RECORD_SCHEMAS,
-  type Changes,
-  type RecordTypes,
-} from '@reading-focus/domain/changes';
-import { getRecordKey, type Library } from '@reading-focus/domain/library';
-import { settingsSchema, type Settings } from '@reading-focus/domain/records';
+  getEntryKey,
+  listEntries,
+  type ChangeEntry,
+} from '@reading-focus/domain/changeEntries';
+import { RECORD_SCHEMAS, type Changes } from '@reading-focus/domain/changes';
+import type { Library } from '@reading-focus/domain/library';
+import { settingsSchema } from '@reading-focus/domain/records';
 import type { z } from 'zod';
 import {
   decodeEntry,
@@ -17,15 +16,8 @@ import {
 } from './entry';
 import type { KeyValueStore } from './keyValueStore';
 
-type StoredTypes = RecordTypes & { settings: Settings };
-
-export type StoredRecord = {
-  [Name in keyof StoredTypes]: {
-    collection: Name;
-    record: StoredTypes[Name];
-    syncStatus: SyncStatus;
-  };
-}[keyof StoredTypes];
+/** Its storage key is `getEntryKey`. */
+export type StoredRecord = ChangeEntry & { syncStatus: SyncStatus };
 
 const SCHEMAS = new Map<string, z.ZodType>(
   Object.entries({ ...RECORD_SCHEMAS, settings: settingsSchema }),
@@ -39,13 +31,6 @@ const DELETABLE_COLLECTIONS = [
   'books',
 ] as const;
 
-/** `settings`, or `<collection>/<record key>`. */
-export function getStorageKey({ collection, record }: StoredRecord): string {
-  return collection === 'settings'
-    ? collection
-    : `${collection}/${getRecordKey(record)}`;
-}
-
 export function getCollectionName(storageKey: string): string {
   return storageKey.replace(/\/.*/, '');
 }
@@ -54,35 +39,13 @@ export function flattenChanges(
   changes: Partial<Changes> = {},
   syncStatus: SyncStatus,
 ): StoredRecord[] {
-  const records = COLLECTION_NAMES.flatMap(collection =>
-    (changes[collection] ?? []).map(
-      record => ({ collection, record, syncStatus }) as StoredRecord,
-    ),
-  );
-  return changes.settings
-    ? [
-        ...records,
-        { collection: 'settings', record: changes.settings, syncStatus },
-      ]
-    : records;
-}
-
-export function collectChanges(records: StoredRecord[]): Changes {
-  const changes = createChanges();
-  for (const { collection, record } of records) {
-    if (collection === 'settings') {
-      changes.settings = record;
-    } else {
-      (changes[collection] as (typeof record)[]).push(record);
-    }
-  }
-  return changes;
+  return listEntries(changes).map(entry => ({ ...entry, syncStatus }));
 }
 
 export function encodeRecords(records: StoredRecord[]): Record<string, string> {
   return Object.fromEntries(
     records.map(stored => [
-      getStorageKey(stored),
+      getEntryKey(stored),
       encodeEntry({ value: stored.record, syncStatus: stored.syncStatus }),
     ]),
   );

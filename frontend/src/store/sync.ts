@@ -1,0 +1,94 @@
+import {
+  editSettings,
+  getSettings,
+  UNEDITED_TIMESTAMP,
+} from '@reading-focus/domain/settings';
+import { hasErrorCode } from '../services/api/apiError';
+import { handleExpiredSignIn } from './account';
+import type { AppContext } from './appContext';
+import { resumeLink } from './link';
+import { selectUserId } from './profile';
+import {
+  exchangeChanges,
+  resetSyncHistory,
+  selectUnsentRecords,
+  writeAccountProfile,
+} from './syncExchange';
+
+/** Only a change of the phone's own zone counts, so that two phones in different zones do not alternate. */
+async function queueTimeZone(app: AppContext, userId: string): Promise<void> {
+  const timezone = app.services.clock.getTimeZone();
+  await writeAccountProfile(app, userId, ({ library, reportedTimeZone }) => {
+    if (timezone === reportedTimeZone) {
+      return null;
+    }
+    // Dated just after the previous version, so that it never overrides a user's edit on another phone.
+    const changes =
+      timezone === getSettings(library).timezone
+        ? {}
+        : editSettings(library, { timezone }, new Date(UNEDITED_TIMESTAMP));
+    return { changes, values: { reportedTimeZone: timezone } };
+  });
+}
+
+/** Exchanges changes until both sides have everything, or `userId` is no longer signed in. */
+async function syncAccount(app: AppContext, userId: string): Promise<void> {
+  while (selectUserId(app.store.getState()) === userId) {
+    const hasMore = await exchangeChanges(app, userId);
+    if (!hasMore) {
+      await queueTimeZone(app, userId);
+      if (selectUnsentRecords(app.store.getState()).length === 0) {
+        break;
+      }
+    }
+  }
+  await writeAccountProfile(
+    app,
+    userId,
+    ({ hasGuestRecords, isDeletionUnconfirmed }) =>
+      hasGuestRecords || isDeletionUnconfirmed
+        ? { values: { hasGuestRecords: false, isDeletionUnconfirmed: false } }
+        : null,
+  );
+}
+
+async function runSync(app: AppContext): Promise<void> {
+  await resumeLink(app);
+  const userId = selectUserId(app.store.getState());
+  if (!userId) {
+    return;
+  }
+  app.store.setState({ syncActivity: 'syncing' });
+  try {
+    await syncAccount(app, userId);
+  } catch (error) {
+    if (selectUserId(app.store.getState()) !== userId) {
+      return;
+    }
+    if (hasErrorCode(error, 'session_expired')) {
+      await handleExpiredSignIn(app);
+    } else if (hasErrorCode(error, 'cursor_expired')) {
+      await resetSyncHistory(app);
+      await syncAccount(app, userId);
+    } else {
+      throw error;
+    }
+  }
+}
+
+/** Runs a sync once any earlier run has ended. It never rejects; a failure shows in `syncActivity`. */
+export function syncNow(app: AppContext): Promise<void> {
+  return app.mutexes.sync.runExclusive(async () => {
+    const state = app.store.getState();
+    if (!selectUserId(state) && !state.linkingUser) {
+      return;
+    }
+    app.store.setState({ syncActivity: 'syncing' });
+    try {
+      await runSync(app);
+      app.store.setState({ syncActivity: 'idle' });
+    } catch {
+      app.store.setState({ syncActivity: 'failed' });
+    }
+  });
+}
