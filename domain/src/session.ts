@@ -4,7 +4,7 @@ import { clampNumber } from './numbers';
 import type { Book, Session } from './records';
 import { editRecord, getLocalDate, MINUTE_MS } from './time';
 
-export const EXTENSION_MIN = 10;
+const EXTENSION_MIN = 10;
 export const STRICT_MODE_DELAY_SECONDS = 60;
 
 /** How long after the timer ran out the user may still extend the session. */
@@ -86,6 +86,18 @@ export function getRemainingSeconds(session: Session, now: Date): number {
     (getPlannedEnd(session).getTime() -
       clampToSession(session, now).getTime()) /
       1000,
+  );
+}
+
+/** What is left of the wait that strict mode puts before End Early. */
+export function getStrictDelaySeconds(requestedAt: Date, now: Date): number {
+  const elapsedSeconds = Math.floor(
+    (now.getTime() - requestedAt.getTime()) / 1000,
+  );
+  return clampNumber(
+    STRICT_MODE_DELAY_SECONDS - elapsedSeconds,
+    0,
+    STRICT_MODE_DELAY_SECONDS,
   );
 }
 

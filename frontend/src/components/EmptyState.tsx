@@ -43,6 +43,10 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: spacing.xxl },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xxl,
+  },
   title: { marginTop: spacing.sm },
 });

@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/layout';
@@ -63,12 +64,16 @@ export function Screen({
 /** A screen that scrolls its children and keeps the focused field above the keyboard and the footer. */
 export function ScrollScreen({
   children,
+  scrollRef,
   ...props
-}: ScreenProps): ReactElement {
+}: ScreenProps & {
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen {...props} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         {...scrollViewProps}
         bottomOffset={footerHeight + spacing.page}
         contentContainerStyle={[styles.content, styles.spacedContent]}

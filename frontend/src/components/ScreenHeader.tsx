@@ -18,12 +18,17 @@ interface HeaderProps {
 export function ScreenHeader({
   title,
   backIcon = ChevronLeft,
+  onBack,
   children,
-}: HeaderProps & { backIcon?: Glyph }): ReactElement {
+}: HeaderProps & { backIcon?: Glyph; onBack?: () => void }): ReactElement {
   const navigation = useNavigation();
   return (
     <Row gap="sm">
-      <IconButton icon={backIcon} label="Back" onPress={navigation.goBack} />
+      <IconButton
+        icon={backIcon}
+        label="Back"
+        onPress={onBack ?? navigation.goBack}
+      />
       <Column fill>
         {title ? (
           <Text variant="title" role="heading" align="center" numberOfLines={1}>

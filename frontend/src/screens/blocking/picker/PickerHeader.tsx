@@ -69,8 +69,8 @@ export function PickerHeader({
         />
       ) : (
         <Caption align="center">
-          Which app do you read in? Apps that you choose here stay open, even in
-          a locked category.
+          Which app do you read in? Apps you choose stay open, even in a locked
+          category.
         </Caption>
       )}
     </>
