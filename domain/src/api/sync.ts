@@ -11,6 +11,7 @@ import {
   sessionSchema,
   settingsSchema,
 } from '../records';
+import { isSessionOpen } from '../session';
 
 export const MAX_SYNC_RECORD_COUNT = 500;
 export const MAX_SYNC_BYTES = 1_000_000;
@@ -27,7 +28,12 @@ export const RECORD_TYPE_NAMES: Record<ChangeEntry['collection'], string> = {
   settings: 'settings',
 };
 
-export const changesSchema: z.ZodType<Changes> = z.object({
+/** An open session stays on its device. */
+export const closedSessionSchema = sessionSchema.refine(
+  session => !isSessionOpen(session),
+);
+
+export const changesSchema = z.object({
   books: z.array(bookSchema),
   chapters: z.array(chapterSchema),
   notes: z.array(noteSchema),
@@ -36,7 +42,7 @@ export const changesSchema: z.ZodType<Changes> = z.object({
   reviews: z.array(reviewSchema),
   deletions: z.array(deletionSchema),
   settings: settingsSchema.nullable(),
-});
+}) satisfies z.ZodType<Changes>;
 
 export const syncResponseSchema = z.object({
   cursor: z.string(),

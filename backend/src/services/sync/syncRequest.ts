@@ -1,4 +1,5 @@
 import {
+  closedSessionSchema,
   MAX_SYNC_RECORD_COUNT,
   RECORD_TYPE_NAMES,
   type RejectedRecord,
@@ -8,8 +9,7 @@ import {
   COLLECTION_NAMES,
   RECORD_SCHEMAS,
 } from '@reading-focus/domain/changes';
-import { sessionSchema, settingsSchema } from '@reading-focus/domain/records';
-import { isSessionOpen } from '@reading-focus/domain/session';
+import { settingsSchema } from '@reading-focus/domain/records';
 import { z } from 'zod';
 import { cursorSchema, type Cursor } from './cursor';
 
@@ -24,7 +24,7 @@ export interface ParsedSyncRequest {
 
 const ENTRY_SCHEMAS = {
   ...RECORD_SCHEMAS,
-  sessions: sessionSchema.refine(session => !isSessionOpen(session)),
+  sessions: closedSessionSchema,
   settings: settingsSchema,
 };
 
