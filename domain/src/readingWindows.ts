@@ -81,7 +81,10 @@ export function getWindowError(
 
 /** Sets the wall-clock time, so that 7:00 stays 7:00 on a day of 23 or 25 hours. */
 function getLocalTime(date: LocalDate, minuteOffset: number): Date {
-  return moment(date).minute(minuteOffset).toDate();
+  const time = moment(date).toDate();
+  // The hour is set too, because a day starts at 1:00 where daylight saving skips midnight.
+  time.setHours(0, minuteOffset);
+  return time;
 }
 
 /** When the enabled windows occur on `dayCount` days from `firstDate`, earliest first. */
