@@ -12,6 +12,9 @@ import { parseProgress, type Progress, type ProgressInput } from './progress';
 import type { Book, BookFormat } from './records';
 import { fitsLength, sanitizeText } from './text';
 
+/** Commas and semicolons in their ASCII, CJK and Arabic forms. */
+const AUTHOR_SEPARATOR = /[,;、，；\u060C\u061B]/;
+
 /** The fields of Confirm Book and Edit Book, as typed. */
 export interface BookForm {
   title: string;
@@ -90,7 +93,7 @@ export function parseBookForm(form: BookForm): {
 } {
   const title = collapseWhitespace(form.title);
   const authors = form.authors
-    .split(/[,;]/)
+    .split(AUTHOR_SEPARATOR)
     .map(collapseWhitespace)
     .filter(Boolean);
   const category = collapseWhitespace(form.category);

@@ -64,7 +64,7 @@ export function listReadingBooks(books: Iterable<Book>): Book[] {
 export function groupByCategory(books: Iterable<Book>): CategoryGroup[] {
   const groups = groupItems(
     sortNewestFirst(books, book => book.createdAt),
-    book => book.category.normalize().toLowerCase(),
+    book => book.category.normalize('NFKC').trim().toLowerCase(),
   );
   return [...groups.values()]
     .map(group => ({

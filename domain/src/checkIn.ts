@@ -69,7 +69,9 @@ export function parseCheckInProgress({
   book,
   session,
 }: CheckIn): ProgressResult {
-  return parseProgress(draft.progressInput, book.totalPages, session.startPage);
+  // An edit during the session can put the total below the start page, which would leave no valid page.
+  const lastPage = Math.max(book.totalPages, session.startPage);
+  return parseProgress(draft.progressInput, lastPage, session.startPage);
 }
 
 /** The position reached, once the page and the note are valid and no score is in flight. */

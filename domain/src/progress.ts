@@ -1,6 +1,11 @@
-import { parseWholeNumber } from './numbers';
+import { normalizeNumberText, parseWholeNumber } from './numbers';
 import type { Book, BookFormat, ProgressUnit } from './records';
 import { editRecord, getNextTimestamp } from './time';
+
+const PAGE_PREFIX = /^(page|pg|p)\.?/i;
+
+/** Turkish puts the sign first, and U+066A is the Arabic sign. */
+const PERCENT_SIGN = /^[%\u066A]|[%\u066A]$/;
 
 /** A position in a book, as typed. */
 export interface ProgressInput {
@@ -36,11 +41,16 @@ function convertPercentToPage(percent: number, totalPages: number): number {
     : Math.min(Math.ceil((percent * totalPages) / 100), totalPages - 1);
 }
 
-export function getProgressPercent(book: Book): number {
-  return (
-    book.currentPercent ??
-    convertPageToPercent(book.currentPage, book.totalPages)
-  );
+/** The percentage as typed, unless a change of `totalPages` has made it wrong for `currentPage`. */
+export function getProgressPercent({
+  currentPage,
+  currentPercent,
+  totalPages,
+}: Book): number {
+  return currentPercent !== null &&
+    convertPercentToPage(currentPercent, totalPages) === currentPage
+    ? currentPercent
+    : convertPageToPercent(currentPage, totalPages);
 }
 
 export function allowsPercent(format: BookFormat): boolean {
@@ -69,16 +79,19 @@ export function parseProgress(
   totalPages: number,
   startPage = 0,
 ): ProgressResult {
-  const text = input.text.normalize('NFKC').trim();
+  const text = normalizeNumberText(input.text);
   if (text === '') {
     return { error: 'empty' };
   }
-  const value = parseWholeNumber(text.replace(/^(page|p\.?)|%$/i, ''));
+  const isPercent =
+    PERCENT_SIGN.test(text) ||
+    (input.unit === 'percent' && !PAGE_PREFIX.test(text));
+  const value = parseWholeNumber(
+    text.replace(isPercent ? PERCENT_SIGN : PAGE_PREFIX, ''),
+  );
   if (value === null) {
     return { error: 'notWholeNumber' };
   }
-  const isPercent =
-    text.endsWith('%') || (input.unit === 'percent' && !/^p/i.test(text));
   return isPercent
     ? validatePercent(value, totalPages, startPage)
     : validatePage(value, totalPages, startPage);
@@ -125,7 +138,8 @@ export function setProgress(
   { page, percent }: Progress,
   now: Date,
 ): Book {
-  const progressUnit = percent === null ? 'pages' : 'percent';
+  const progressUnit =
+    percent !== null && allowsPercent(book.format) ? 'percent' : 'pages';
   return {
     ...(progressUnit === getProgressUnit(book)
       ? book
