@@ -14,12 +14,21 @@ beforeEach(() => {
   });
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 test('removes spaces and a trailing slash from the API address', () => {
   Object.assign(process.env, {
     EXPO_PUBLIC_API_URL: ' http://192.168.1.5:3001/api/ ',
   });
 
   expect(readBuildConfig().apiUrl).toBe('http://192.168.1.5:3001/api');
+});
+
+test('refuses a plain HTTP address in a release build', () => {
+  jest.replaceProperty(globalThis, '__DEV__', false);
+  Object.assign(process.env, { EXPO_PUBLIC_API_URL: 'http://api.example.com' });
+
+  expect(readBuildConfig).toThrow('must be an https URL in a release build');
 });
 
 test.each([

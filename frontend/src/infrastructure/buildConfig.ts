@@ -14,6 +14,11 @@ export interface BuildConfig {
 
 const apiUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
+  // Android refuses plain HTTP in a release build, and iOS allows it only on the local network.
+  .refine(
+    url => __DEV__ || /^https:/i.test(url),
+    'must be an https URL in a release build',
+  )
   .overwrite(url => url.replace(/\/+$/, ''));
 
 const identifierSchema = z
