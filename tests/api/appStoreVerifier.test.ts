@@ -144,6 +144,15 @@ describe('App Store verifier', () => {
     assert.deepEqual(purchase?.expiresAt, EXPIRES_AT);
   });
 
+  it("finds a sandbox purchase before the app's first release", async context => {
+    const purchase = await verifyPurchase(context, {
+      production: respondWithJson({}, 401),
+      sandbox: await respondWithStatus(1),
+    });
+
+    assert.deepEqual(purchase?.expiresAt, EXPIRES_AT);
+  });
+
   it('returns null for a transaction that neither environment knows', async context => {
     assert.equal(await verifyPurchase(context, {}), null);
   });

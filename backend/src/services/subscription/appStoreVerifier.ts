@@ -2,7 +2,11 @@ import { createPrivateKey } from 'node:crypto';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { PurchaseVerifier } from './purchaseVerifier';
-import { fetchPurchaseRecord, STORE_TIMEOUT_MS } from './storeApi';
+import {
+  fetchPurchaseRecord,
+  STORE_TIMEOUT_MS,
+  StoreStatusError,
+} from './storeApi';
 
 export interface AppStoreOptions {
   bundleId: string;
@@ -74,19 +78,30 @@ export function createAppStoreVerifier({
       .sign(privateKey);
   }
 
+  /** Tries production and then the sandbox, where App Review and TestFlight buy. */
+  async function fetchStatuses(transactionId: string): Promise<unknown> {
+    const signal = AbortSignal.timeout(timeoutMs);
+    const bearerToken = await signBearerToken();
+    const path = `/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`;
+    const fetchRecord = (baseUrl: string): Promise<unknown> =>
+      fetchPurchaseRecord(baseUrl + path, bearerToken, signal);
+
+    try {
+      return (
+        (await fetchRecord(productionUrl)) ?? (await fetchRecord(sandboxUrl))
+      );
+    } catch (error) {
+      // Production answers 401 to every request until the app's first release.
+      if (error instanceof StoreStatusError && error.status === 401) {
+        return (await fetchRecord(sandboxUrl)) ?? Promise.reject(error);
+      }
+      throw error;
+    }
+  }
+
   return {
     async verifyPurchase({ purchaseToken }) {
-      const signal = AbortSignal.timeout(timeoutMs);
-      const bearerToken = await signBearerToken();
-      const path = `/inApps/v1/subscriptions/${encodeURIComponent(purchaseToken)}`;
-      // App Review and TestFlight buy in the sandbox, with the production build.
-      const record =
-        (await fetchPurchaseRecord(
-          productionUrl + path,
-          bearerToken,
-          signal,
-        )) ??
-        (await fetchPurchaseRecord(sandboxUrl + path, bearerToken, signal));
+      const record = await fetchStatuses(purchaseToken);
       if (record === null) {
         return null;
       }

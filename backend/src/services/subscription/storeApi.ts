@@ -4,6 +4,16 @@ export const STORE_TIMEOUT_MS = 5_000;
 // Malformed, never issued, or expired too long ago to be kept.
 const UNKNOWN_PURCHASE_STATUSES = [400, 404, 410];
 
+export class StoreStatusError extends Error {
+  readonly status: number;
+
+  constructor({ url, status }: Response) {
+    // The path holds the purchase token, so the message names only the host.
+    super(`${new URL(url).host} answered with status ${status}`);
+    this.status = status;
+  }
+}
+
 /** GETs a store's JSON record of a purchase; null if the store does not know the purchase. */
 export async function fetchPurchaseRecord(
   url: string,
@@ -24,10 +34,7 @@ export async function fetchPurchaseRecord(
 export async function readJsonBody(response: Response): Promise<unknown> {
   if (!response.ok) {
     await response.body?.cancel();
-    // The path holds the purchase token, so the message names only the host.
-    throw new Error(
-      `${new URL(response.url).host} answered with status ${response.status}`,
-    );
+    throw new StoreStatusError(response);
   }
   return response.json();
 }
