@@ -28,6 +28,7 @@ test('the error names each variable that .env.example leaves empty, and no other
 for (const [name, value] of [
   ['DATABASE_URL', 'localhost:5432'],
   ['PORT', 'eighty'],
+  ['GOOGLE_CLIENT_IDS', ','],
   ['RATE_LIMIT_PER_MINUTE', '0'],
   ['TRUSTED_PROXY_COUNT', 'true'],
   ['TOKEN_SIGNING_SECRET', 'dev-only'],
@@ -43,6 +44,18 @@ for (const [name, value] of [
     );
   });
 }
+
+test('a database password that needs percent-encoding is reported without its value', () => {
+  assert.throws(
+    () =>
+      loadConfig({
+        DATABASE_URL: 'postgres://api:secret#1@database.invalid/name',
+      }),
+    ({ message }) =>
+      /DATABASE_URL.*percent-encode/.test(message) &&
+      !message.includes('secret'),
+  );
+});
 
 test('an empty variable takes its default', () => {
   assert.equal(loadConfig({ PORT: ' ' }).PORT, 3001);

@@ -1,8 +1,20 @@
+import { Client } from 'pg';
 import { z } from 'zod';
+import { getErrorMessage } from '../runCommand';
 
 export const databaseUrlSchema = z
   .string()
-  .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
+  .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')
+  .superRefine((url, context) => {
+    try {
+      // Parses `url` without connecting. A pool would not parse it until the first request.
+      new Client(url);
+    } catch (error) {
+      context.addIssue(
+        `${getErrorMessage(error)} (percent-encode any #, / or ? in the password)`,
+      );
+    }
+  });
 
 export const httpUrlSchema = z.url({ protocol: /^https?$/ });
 

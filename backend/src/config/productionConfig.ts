@@ -42,7 +42,11 @@ const productionConfigSchema = z.object({
     ),
   GOOGLE_CLIENT_IDS: z
     .string()
-    .transform(list => list.split(/[\s,]+/).filter(Boolean)),
+    .transform(list => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      clientIds => clientIds.length > 0,
+      'must list at least one client id',
+    ),
   APPLE_BUNDLE_ID: z.string(),
   APPLE_SERVICES_ID: z.string(),
   APPLE_TEAM_ID: z.string(),
