@@ -1,4 +1,5 @@
 import {
+  AppRegistry,
   DeviceEventEmitter,
   Linking,
   NativeModules,
@@ -23,6 +24,11 @@ const nativeModule = {
   cancelAllNotificationsWithIds: cancelTriggers,
 };
 NativeModules.NotifeeApiModule = nativeModule;
+
+const headlessTasks = new Map();
+jest
+  .spyOn(AppRegistry, 'registerHeadlessTask')
+  .mockImplementation((name, getTask) => headlessTasks.set(name, getTask));
 
 const {
   AlarmType,
@@ -54,6 +60,16 @@ function emitEvent(type) {
     type,
     detail: {},
   });
+}
+
+/** Android delivers these to a headless task, also on a cold start. */
+async function emitBackgroundEvent(type) {
+  const event = { type, detail: {} };
+  if (Platform.OS === 'ios') {
+    DeviceEventEmitter.emit('app.notifee.notification-event-background', event);
+  } else {
+    await headlessTasks.get('app.notifee.notification-event')()(event);
+  }
 }
 
 beforeEach(async () => {
@@ -139,6 +155,14 @@ test('reports the press that launched the app once', () => {
   emitEvent(EventType.PRESS);
   const unsubscribe = scheduler.subscribeToPress(listener);
   unsubscribe();
+  scheduler.subscribeToPress(listener);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('reports a press that arrives while the app is in the background', async () => {
+  const listener = jest.fn();
+  await emitBackgroundEvent(EventType.PRESS);
   scheduler.subscribeToPress(listener);
 
   expect(listener).toHaveBeenCalledTimes(1);

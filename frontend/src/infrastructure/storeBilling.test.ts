@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { storeBillingModule } from '../../modules/store-billing';
 import { createStoreBilling } from './storeBilling';
 
@@ -53,4 +53,21 @@ test('restore finds a subscription that the device has not cached', async () => 
   storeBillingModule.restorePurchaseToken = async () => '2000001';
 
   expect(await billing.restore()).toEqual(PREMIUM_STATUS);
+});
+
+test('a store failure rejects instead of reporting no subscription', async () => {
+  storeBillingModule.getPurchaseToken = () =>
+    Promise.reject(new Error('Store unavailable'));
+
+  await expect(billing.getStatus()).rejects.toThrow('Store unavailable');
+});
+
+test('opens the subscription settings of this store', async () => {
+  await billing.openSubscriptionSettings();
+
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringContaining(
+      Platform.select({ ios: 'apps.apple.com', android: 'play.google.com' }),
+    ),
+  );
 });

@@ -107,6 +107,13 @@ describe('Google', () => {
 
     expect(GoogleSignin.signOut).toHaveBeenCalled();
   });
+
+  test('is not called on sign-out without a previous sign-in', async () => {
+    GoogleSignin.hasPreviousSignIn.mockReturnValueOnce(false);
+    await provider.signOut();
+
+    expect(GoogleSignin.signOut).not.toHaveBeenCalled();
+  });
 });
 
 describe('Apple', () => {
