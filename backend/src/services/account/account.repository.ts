@@ -1,14 +1,16 @@
 import type { User } from '@reading-focus/domain/api/auth';
+import { EMPTY_LIBRARY } from '@reading-focus/domain/library';
 import type { Settings } from '@reading-focus/domain/records';
+import { getSettings } from '@reading-focus/domain/settings';
 import type { LocalDate } from '@reading-focus/domain/time';
 import type { Pool } from 'pg';
 import type { Identity } from '../auth/identityToken';
 
 interface StoredUser extends Pick<User, 'authProvider' | 'displayName'> {
   createdAt: Date;
-  /** Null until the account first syncs its settings. */
-  settings: Omit<Settings, 'updatedAt'> | null;
 }
+
+type UserSettings = Omit<Settings, 'updatedAt'>;
 
 export async function hasUser(pool: Pool, userId: string): Promise<boolean> {
   const { rowCount } = await pool.query({
@@ -41,14 +43,24 @@ export async function findUser(
 ): Promise<StoredUser | null> {
   const { rows } = await pool.query<StoredUser>(
     `SELECT auth_provider AS "authProvider", display_name AS "displayName",
-       created_at AS "createdAt",
-       (SELECT json_build_object(
-          'dailyTargetMin', daily_target_min, 'timezone', timezone, 'analyticsOptIn', analytics_opt_in)
-        FROM user_settings WHERE user_id = $1) AS settings
+       created_at AS "createdAt"
      FROM users WHERE id = $1`,
     [userId],
   );
   return rows[0] ?? null;
+}
+
+/** The defaults until the account first syncs its settings. */
+export async function getUserSettings(
+  pool: Pool,
+  userId: string,
+): Promise<UserSettings> {
+  const { rows } = await pool.query<UserSettings>(
+    `SELECT daily_target_min AS "dailyTargetMin", timezone, analytics_opt_in AS "analyticsOptIn"
+     FROM user_settings WHERE user_id = $1`,
+    [userId],
+  );
+  return rows[0] ?? getSettings(EMPTY_LIBRARY);
 }
 
 /** Counts the synced emergency unlocks in the calendar month of `localDate`. */

@@ -1,6 +1,4 @@
 import type { User } from '@reading-focus/domain/api/auth';
-import { EMPTY_LIBRARY } from '@reading-focus/domain/library';
-import { getSettings } from '@reading-focus/domain/settings';
 import { getLocalDateInZone } from '../../clock';
 import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
@@ -13,6 +11,7 @@ import {
   countEmergencyUnlocks,
   deleteUser,
   findUser,
+  getUserSettings,
 } from './account.repository';
 
 export type AccountDependencies = SubscriptionDependencies &
@@ -28,8 +27,10 @@ export async function getUser(
     throw new HttpError('unauthorized', 'the account was deleted');
   }
   const { authProvider, displayName, createdAt } = storedUser;
-  const { dailyTargetMin, timezone, analyticsOptIn } =
-    storedUser.settings ?? getSettings(EMPTY_LIBRARY);
+  const { dailyTargetMin, timezone, analyticsOptIn } = await getUserSettings(
+    pool,
+    userId,
+  );
   const today = getLocalDateInZone(clock.getCurrentTime(), timezone);
   return {
     id: userId,

@@ -9,15 +9,6 @@ export interface SummaryLease {
   expiresAt: Date;
 }
 
-/** UTC until the account first syncs its settings. */
-export async function getTimeZone(pool: Pool, userId: string): Promise<string> {
-  const { rows } = await pool.query<{ timezone: string }>(
-    'SELECT timezone FROM user_settings WHERE user_id = $1',
-    [userId],
-  );
-  return rows[0]?.timezone ?? 'UTC';
-}
-
 /**
  * Returns false if the day's quota is used or another request holds the lease. The stored day
  * never moves back, so switching time zones back and forth earns nothing.

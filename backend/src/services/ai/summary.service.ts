@@ -3,15 +3,12 @@ import { FREE_SUMMARIES_PER_DAY } from '@reading-focus/domain/limits';
 import { getLocalDateInZone } from '../../clock';
 import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
+import { getUserSettings } from '../account/account.repository';
 import {
   isPremiumUser,
   type SubscriptionDependencies,
 } from '../subscription/subscription.service';
-import {
-  acquireSummaryLease,
-  getTimeZone,
-  releaseSummaryLease,
-} from './summary.repository';
+import { acquireSummaryLease, releaseSummaryLease } from './summary.repository';
 
 export type SummaryDependencies = SubscriptionDependencies &
   Pick<AppDependencies, 'languageModel'>;
@@ -28,11 +25,12 @@ export async function summarizeNote(
     return languageModel.summarizeNote(note, signal);
   }
 
-  // A lease, unlike a row lock, holds no database connection while the model runs.
+  const { timezone } = await getUserSettings(pool, userId);
   const now = clock.getCurrentTime();
+  // A lease, unlike a row lock, holds no database connection while the model runs.
   const lease = {
     userId,
-    localDate: getLocalDateInZone(now, await getTimeZone(pool, userId)),
+    localDate: getLocalDateInZone(now, timezone),
     expiresAt: new Date(now.getTime() + AI_TIMEOUT_MS),
   };
   if (!(await acquireSummaryLease(pool, lease, now))) {
