@@ -7,6 +7,7 @@ import {
   requireAccount,
 } from './middleware/authentication';
 import { handleError } from './middleware/errorHandler';
+import { parseJsonBody } from './middleware/jsonBody';
 import { createRateLimiter } from './middleware/rateLimiter';
 import { createRequestLogger } from './middleware/requestLogger';
 import { createAccountRouter } from './services/account/account.routes';
@@ -29,13 +30,12 @@ export function createApp(dependencies: AppDependencies): Express {
   }
 
   const authenticate = createAuthenticator(dependencies);
-  const parseJson = express.json({ limit: '2mb' });
-  const optionalToken = [authenticate, limitRate('requests'), parseJson];
+  const optionalToken = [authenticate, limitRate('requests'), parseJsonBody];
   const requiredToken = [
     authenticate,
     requireAccount,
     limitRate('requests'),
-    parseJson,
+    parseJsonBody,
   ];
 
   const app = express();
@@ -64,13 +64,13 @@ export function createApp(dependencies: AppDependencies): Express {
     '/events',
     authenticate,
     limitRate('events'),
-    parseJson,
+    parseJsonBody,
     createEventsRouter(dependencies),
   );
   app.use(
     '/auth',
     limitRate('auth'),
-    parseJson,
+    parseJsonBody,
     createAuthRouter(dependencies),
   );
 
