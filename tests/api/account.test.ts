@@ -10,22 +10,27 @@ import {
   buildSession,
   buildSettings,
   buildWindow,
+  getTimestamp,
 } from '../support/recordBuilders';
-import { NOTE } from './stubs/scoreFixtures';
+import { NOTE, SCORE_REQUEST } from './stubs/scoreFixtures';
 import { createSyncAccount } from './support/syncAccount';
+import { lockTable } from './support/tableLock';
 import { startTestApi } from './support/testApi';
 import { createTestClock } from './support/testClock';
 
 const NOW = '2030-06-30T20:00:00.000Z';
+const PRIVATE_TEXT = 'Private text';
+const PRIVATE_TIME_ZONE = 'Pacific/Chatham';
+
 const api = await startTestApi({ clock: createTestClock(NOW) });
 
-function buyPremium(accessToken) {
+function buyPremium(
+  { accessToken },
+  purchaseToken = `dev-purchase-${randomUUID()}`,
+) {
   return api.request('PUT', '/subscription', {
     accessToken,
-    body: {
-      billingProvider: 'appStore',
-      purchaseToken: `dev-purchase-${randomUUID()}`,
-    },
+    body: { billingProvider: 'appStore', purchaseToken },
   });
 }
 
@@ -35,41 +40,40 @@ function deleteAccount({ accessToken }) {
 
 async function createPopulatedAccount() {
   const account = await createSyncAccount(api);
-  const { accessToken } = account;
+  const purchaseToken = `dev-purchase-${randomUUID()}`;
   await account.syncChanges({
-    books: [buildBook()],
-    chapters: [buildChapter()],
-    notes: [buildNote()],
+    books: [buildBook({ title: PRIVATE_TEXT })],
+    chapters: [buildChapter({ title: PRIVATE_TEXT })],
+    notes: [buildNote({ text: PRIVATE_TEXT })],
     readingWindows: [buildWindow()],
-    sessions: [buildSession()],
+    sessions: [buildSession({ aiFeedback: PRIVATE_TEXT })],
     reviews: [buildReview()],
     deletions: [buildDeletion('book', randomUUID())],
-    settings: buildSettings(),
+    settings: buildSettings({ timezone: PRIVATE_TIME_ZONE }),
   });
   await api.request('POST', '/ai/summary', {
-    accessToken,
+    accessToken: account.accessToken,
     body: { note: NOTE },
   });
-  await buyPremium(accessToken);
-  return account;
+  await buyPremium(account, purchaseToken);
+  return { ...account, purchaseToken };
 }
 
 /** Searches every column of every table, so that a table added later is covered too. */
-async function listTablesContaining(text) {
-  const { rows } = await api.pool.query(
-    "SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1",
+async function findRowsContaining(text) {
+  const { rows: tables } = await api.pool.query(
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
   );
-  const tableNames = [];
-  for (const { tablename } of rows) {
-    const { rowCount } = await api.pool.query(
-      `SELECT FROM ${tablename} AS record WHERE strpos(record::text, $1) > 0`,
-      [text],
-    );
-    if (rowCount) {
-      tableNames.push(tablename);
-    }
-  }
-  return tableNames;
+  const selects = tables.map(
+    ({ tablename }) =>
+      `SELECT '${tablename}' AS "tableName", record::text FROM ${tablename} AS record
+       WHERE strpos(record::text, $1) > 0`,
+  );
+  const { rows } = await api.pool.query(
+    `${selects.join(' UNION ALL ')} ORDER BY 1, 2`,
+    [text],
+  );
+  return rows;
 }
 
 test('a new account has the default settings', async () => {
@@ -100,7 +104,7 @@ test('the user carries the synced settings', async () => {
 });
 
 test('the user is premium after a purchase', async () => {
-  await buyPremium((await api.signIn('premium')).accessToken);
+  await buyPremium(await api.signIn('premium'));
   assert.equal((await api.signIn('premium')).user.isPremium, true);
 });
 
@@ -121,24 +125,20 @@ test("emergency unlocks are counted in the month of the account's time zone", as
 
 test('deletion leaves no row of the account in any table', async () => {
   const account = await createPopulatedAccount();
-  const tableNames = await listTablesContaining(account.userId);
+  const rows = await findRowsContaining(account.userId);
   for (const name of [
     'notes',
     'rate_limits',
     'subscriptions',
     'summary_quotas',
   ]) {
-    assert.ok(tableNames.includes(name), name);
+    assert.ok(
+      rows.some(row => row.tableName === name),
+      name,
+    );
   }
   assert.equal((await deleteAccount(account)).status, 204);
-  assert.deepEqual(await listTablesContaining(account.userId), []);
-});
-
-test("deletion keeps another account's rows", async () => {
-  const { userId } = await createPopulatedAccount();
-  const expectedTableNames = await listTablesContaining(userId);
-  await deleteAccount(await createPopulatedAccount());
-  assert.deepEqual(await listTablesContaining(userId), expectedTableNames);
+  assert.deepEqual(await findRowsContaining(account.userId), []);
 });
 
 test('tokens of a deleted account stay invalid after the same subject signs in again', async () => {
@@ -154,17 +154,80 @@ test('tokens of a deleted account stay invalid after the same subject signs in a
   assert.deepEqual([search.status, refresh.status], [401, 401]);
 });
 
-test('pushes that race with a deletion leave no row', async () => {
+test('a deletion during a push erases the pushed records too', async context => {
   const account = await createSyncAccount(api);
-  async function pushUntilRejected() {
-    const { status } = await account.sendBody({
-      since: null,
-      changes: { notes: [buildNote()] },
-    });
-    return status === 200 ? pushUntilRejected() : status;
+  const lock = await lockTable(context, api.databaseUrl, 'sync_commits');
+  const push = account.sendBody({ changes: { notes: [buildNote()] } });
+  await lock.waitForBlockedQuery();
+  const deletion = deleteAccount(account);
+  await lock.waitForBlockedQuery(2);
+  await lock.release();
+  assert.deepEqual([(await push).status, (await deletion).status], [200, 204]);
+  assert.deepEqual(await findRowsContaining(account.userId), []);
+});
+
+test("requests that carry another account's ids", async context => {
+  const owner = await createPopulatedAccount();
+  const { books, chapters, notes, sessions, reviews } =
+    await owner.pullRecords();
+
+  /** Within one account, an older version would be answered with the stored one. */
+  function buildPush(updatedAt) {
+    return {
+      changes: {
+        books: [buildBook({ id: books[0].id, updatedAt })],
+        chapters: [buildChapter({ id: chapters[0].id, updatedAt })],
+        notes: [buildNote({ id: notes[0].id, updatedAt })],
+        readingWindows: [buildWindow({ updatedAt })],
+        sessions: [buildSession({ id: sessions[0].id, updatedAt })],
+        reviews: [buildReview({ id: reviews[0].id, updatedAt })],
+        settings: buildSettings({ updatedAt }),
+      },
+    };
   }
-  const pushes = Array.from({ length: 4 }, pushUntilRejected);
-  assert.equal((await deleteAccount(account)).status, 204);
-  assert.deepEqual(await Promise.all(pushes), [401, 401, 401, 401]);
-  assert.deepEqual(await listTablesContaining(account.userId), []);
+  const deletions = [
+    buildDeletion('book', books[0].id),
+    buildDeletion('book', notes[0].bookId),
+    buildDeletion('chapter', chapters[0].id),
+    buildDeletion('note', notes[0].id),
+  ];
+  const { cursor } = await owner.syncChanges();
+  const proof = {
+    billingProvider: 'appStore',
+    purchaseToken: owner.purchaseToken,
+  };
+
+  for (const [name, method, path, body, expectedStatus] of [
+    ['a pull', 'POST', '/sync', {}, 200],
+    ['a pull from its cursor', 'POST', '/sync', { since: cursor }, 409],
+    ['an older push', 'POST', '/sync', buildPush(getTimestamp(-1)), 200],
+    ['a newer push', 'POST', '/sync', buildPush(NOW), 200],
+    ['a push of deletions', 'POST', '/sync', { changes: { deletions } }, 200],
+    ['a link', 'POST', '/auth/link', buildPush(NOW), 200],
+    ['a refresh', 'POST', '/auth/refresh', {}, 200],
+    ['a logout', 'POST', '/auth/logout', {}, 204],
+    ['a purchase', 'PUT', '/subscription', proof, 409],
+    ['a score', 'POST', '/ai/score', SCORE_REQUEST, 200],
+    ['a rewrite', 'POST', '/ai/summary', { note: NOTE }, 200],
+    ['an account deletion', 'DELETE', '/account', {}, 204],
+  ]) {
+    await context.test(
+      `${name} neither reads nor changes its data`,
+      async () => {
+        const expectedRows = await findRowsContaining(owner.userId);
+        const { accessToken, refreshToken } = await api.signIn();
+        const { userId } = owner;
+        const response = await api.request(method, `${path}?userId=${userId}`, {
+          accessToken,
+          body: { ...body, refreshToken, userId },
+        });
+        assert.equal(response.status, expectedStatus);
+        assert.doesNotMatch(
+          JSON.stringify(response.body),
+          new RegExp(`${PRIVATE_TEXT}|${PRIVATE_TIME_ZONE}|${userId}`),
+        );
+        assert.deepEqual(await findRowsContaining(userId), expectedRows);
+      },
+    );
+  }
 });

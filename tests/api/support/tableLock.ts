@@ -12,16 +12,19 @@ export async function lockTable(
   context.after(() => client.end());
   await client.query(`BEGIN; LOCK TABLE ${tableName} IN SHARE MODE`);
 
-  async function hasBlockedQuery() {
+  async function countBlockedQueries() {
+    // A transaction otherwise keeps its first view of pg_stat_activity.
+    await client.query('SELECT pg_stat_clear_snapshot()');
     const { rowCount } = await client.query(
-      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
     );
-    return rowCount !== 0;
+    return rowCount;
   }
 
   return {
-    async waitForBlockedQuery() {
-      while (!(await hasBlockedQuery()));
+    /** Resolves once `queryCount` queries wait for this lock or for one another. */
+    async waitForBlockedQuery(queryCount = 1) {
+      while ((await countBlockedQueries()) < queryCount);
     },
     release: () => client.query('ROLLBACK'),
   };
