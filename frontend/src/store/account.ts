@@ -3,13 +3,9 @@ import { hasErrorCode } from '../services/api/apiError';
 import { trackEvent } from './analytics';
 import type { AppContext } from './appContext';
 import { resetBlocking } from './blocking';
-import { moveGuestToAccount, resumeLink } from './link';
+import { discardLinkCopy, linkGuest, resumeLink } from './link';
 import { deviceValuesSchema } from './persistedValues';
-import {
-  openProfileStore,
-  writeDeviceValues,
-  writeProfile,
-} from './persistence';
+import { writeProfile } from './persistence';
 import {
   changeIdentity,
   eraseProfile,
@@ -44,8 +40,7 @@ export async function clearUnusedCredentials(app: AppContext): Promise<void> {
 
 async function enterAccount(app: AppContext, user: User): Promise<void> {
   if (app.store.getState().identity?.type === 'guest') {
-    await writeDeviceValues(app, { linkingUser: user });
-    await moveGuestToAccount(app);
+    await linkGuest(app, user);
   } else {
     await changeIdentity(app, () =>
       switchIdentity(app, { identity: { type: 'account', user } }),
@@ -90,10 +85,7 @@ export async function signOut(app: AppContext): Promise<void> {
 /** Returns the phone to the state of a fresh install. */
 async function eraseDevice(app: AppContext): Promise<void> {
   await app.mutexes.storage.runExclusive(async () => {
-    // An interrupted link leaves a copy of the account's records there.
-    if (selectUserId(app.store.getState())) {
-      await openProfileStore(app, { type: 'guest' }).clear();
-    }
+    await discardLinkCopy(app);
     await eraseProfile(app, deviceValuesSchema.parse({}));
   });
   await resetBlocking(app);
@@ -128,11 +120,7 @@ async function setDeletionUnconfirmed(
   );
 }
 
-/**
- * Rejects and erases nothing unless the server confirms. If only its response was lost, the next
- * request finds the tokens void, and the phone is erased then.
- */
-export async function deleteAccount(app: AppContext): Promise<void> {
+async function requestDeletion(app: AppContext): Promise<void> {
   const state = app.store.getState();
   const userId = selectUserId(state);
   if (!userId || state.openSession) {
@@ -153,4 +141,13 @@ export async function deleteAccount(app: AppContext): Promise<void> {
     }
   }
   await eraseDevice(app);
+}
+
+/**
+ * Rejects and erases nothing unless the server confirms. If only its response was lost, the next
+ * request finds the tokens void, and the phone is erased then.
+ */
+export function deleteAccount(app: AppContext): Promise<void> {
+  // A concurrent sync would clear `isDeletionUnconfirmed` when it completes.
+  return app.mutexes.sync.runExclusive(() => requestDeletion(app));
 }

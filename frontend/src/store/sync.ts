@@ -15,6 +15,10 @@ import {
   writeAccountProfile,
 } from './syncExchange';
 
+function isSignedIn(app: AppContext, userId: string): boolean {
+  return selectUserId(app.store.getState()) === userId;
+}
+
 /** Only a change of the phone's own zone counts, so that two phones in different zones do not alternate. */
 async function queueTimeZone(app: AppContext, userId: string): Promise<void> {
   const timezone = app.services.clock.getTimeZone();
@@ -33,7 +37,7 @@ async function queueTimeZone(app: AppContext, userId: string): Promise<void> {
 
 /** Exchanges changes until both sides have everything, or `userId` is no longer signed in. */
 async function syncAccount(app: AppContext, userId: string): Promise<void> {
-  while (selectUserId(app.store.getState()) === userId) {
+  while (isSignedIn(app, userId)) {
     const hasMore = await exchangeChanges(app, userId);
     if (!hasMore) {
       await queueTimeZone(app, userId);
@@ -42,6 +46,7 @@ async function syncAccount(app: AppContext, userId: string): Promise<void> {
       }
     }
   }
+  // A completed sync has pushed any guest's records, and shows that the account still exists.
   await writeAccountProfile(
     app,
     userId,
@@ -52,27 +57,37 @@ async function syncAccount(app: AppContext, userId: string): Promise<void> {
   );
 }
 
+/** Rethrows `error` unless it leaves nothing to retry. */
+async function recoverFromError(
+  app: AppContext,
+  userId: string,
+  error: unknown,
+): Promise<void> {
+  if (!isSignedIn(app, userId)) {
+    return;
+  }
+  if (hasErrorCode(error, 'cursor_expired')) {
+    await resetSyncHistory(app);
+    return syncAccount(app, userId);
+  }
+  if (hasErrorCode(error, 'session_expired')) {
+    await handleExpiredSignIn(app);
+  }
+  // An open session keeps even an expired sign-in.
+  if (isSignedIn(app, userId)) {
+    throw error;
+  }
+}
+
 async function runSync(app: AppContext): Promise<void> {
   await resumeLink(app);
   const userId = selectUserId(app.store.getState());
-  if (!userId) {
-    return;
-  }
-  app.store.setState({ syncActivity: 'syncing' });
-  try {
-    await syncAccount(app, userId);
-  } catch (error) {
-    if (selectUserId(app.store.getState()) !== userId) {
-      return;
-    }
-    if (hasErrorCode(error, 'session_expired')) {
-      await handleExpiredSignIn(app);
-    } else if (hasErrorCode(error, 'cursor_expired')) {
-      await resetSyncHistory(app);
-      await syncAccount(app, userId);
-    } else {
-      throw error;
-    }
+  if (userId) {
+    // Completing a link switches the identity, which resets the activity.
+    app.store.setState({ syncActivity: 'syncing' });
+    await syncAccount(app, userId).catch(error =>
+      recoverFromError(app, userId, error),
+    );
   }
 }
 
