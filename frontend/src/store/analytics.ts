@@ -3,17 +3,21 @@ import { getSettings } from '@reading-focus/domain/settings';
 import type { AppContext } from './appContext';
 import type { AppState } from './appState';
 
-/** Until the settings have been read, or pulled onto a new phone, the user may have opted out. */
-function isAnalyticsAllowed({
-  identity,
-  lastSyncedAt,
+/** Unreadable settings count as an opt-out, because they may have held one. */
+export function selectAnalyticsOptIn({
   library,
   unreadableKeys,
 }: AppState): boolean {
+  const areSettingsLost =
+    !library.settings && unreadableKeys.includes('settings');
+  return !areSettingsLost && getSettings(library).analyticsOptIn;
+}
+
+/** Until the settings have been read, or pulled onto a new phone, the user may have opted out. */
+function isAnalyticsAllowed(state: AppState): boolean {
   const areSettingsKnown =
-    (identity?.type === 'guest' || lastSyncedAt !== null) &&
-    !unreadableKeys.includes('settings');
-  return areSettingsKnown && getSettings(library).analyticsOptIn;
+    state.identity?.type === 'guest' || state.lastSyncedAt !== null;
+  return areSettingsKnown && selectAnalyticsOptIn(state);
 }
 
 export function trackEvent(app: AppContext, name: EventName): void {

@@ -70,7 +70,8 @@ async function discardRevokedSelection(
   const isRevoked =
     app.services.appBlocker.mechanism === 'screenTime' &&
     status.permission === 'denied';
-  if (isRevoked && app.store.getState().blockedSelection) {
+  const { blockedSelection, allowedSelection } = app.store.getState();
+  if (isRevoked && (blockedSelection || allowedSelection)) {
     await writeDeviceValues(app, {
       blockedSelection: null,
       allowedSelection: null,

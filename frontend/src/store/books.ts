@@ -2,6 +2,7 @@ import type { BookDetails } from '@reading-focus/domain/bookForm';
 import {
   createBook,
   editBook,
+  findSameBook,
   getUnarchivedStatus,
   markBookOpened,
 } from '@reading-focus/domain/books';
@@ -46,18 +47,30 @@ export function selectIsBookInSession(
   return state.openSession?.bookId === bookId;
 }
 
-/** Resolves with the id of the new book, or with null when the free limit is reached. */
+/**
+ * Resolves with the id of the new book, or with null when the free limit is reached.
+ * Concurrent calls for the same book add it once.
+ */
 export async function addBook(
   app: AppContext,
   details: BookDetails,
   source: Pick<Book, 'isbn' | 'coverUrl'>,
 ): Promise<string | null> {
   const { createId } = app.services;
-  const id = createId();
+  const earlierBooks = app.store.getState().library.books;
+
+  function findAddedBook({ library }: AppState): Book | undefined {
+    return findSameBook(
+      [...library.books.values()].filter(book => !earlierBooks.has(book.id)),
+      { ...details.fields, ...source },
+    );
+  }
+
   const isAdded = await writeProfile(app, (state, now) => {
-    if (!selectCanAddBook(state)) {
+    if (findAddedBook(state) || !selectCanAddBook(state)) {
       return null;
     }
+    const id = createId();
     const { chapters } = reviseChapters(
       { bookId: id, chapters: [], titles: details.chapterTitles, createId },
       now,
@@ -69,11 +82,10 @@ export async function addBook(
       },
     };
   });
-  if (!isAdded) {
-    return null;
+  if (isAdded) {
+    trackEvent(app, 'book_added');
   }
-  trackEvent(app, 'book_added');
-  return id;
+  return findAddedBook(app.store.getState())?.id ?? null;
 }
 
 /** Saves the parts that the user changed since `original`, so that a sync during the edit is not undone. */
@@ -93,6 +105,9 @@ export async function updateBook(
       : storedBook;
     const hasMoved =
       hasChanged('progress') || book.currentPage > book.totalPages;
+    const progress = hasChanged('progress')
+      ? edited.progress
+      : { page: book.currentPage, percent: book.currentPercent };
     const revision = {
       bookId,
       chapters: selectBookChapters(state, bookId),
@@ -100,7 +115,7 @@ export async function updateBook(
       createId: app.services.createId,
     };
     return {
-      books: [hasMoved ? setProgress(book, edited.progress, now) : book],
+      books: [hasMoved ? setProgress(book, progress, now) : book],
       ...(hasChanged('chapterTitles') && reviseChapters(revision, now)),
     };
   });
@@ -154,10 +169,14 @@ export async function finishBook(
   app: AppContext,
   bookId: string,
 ): Promise<void> {
-  await changeBook(app, bookId, (book, now) => ({
-    books: [editBook(book, { status: 'finished' }, now)],
-  }));
-  trackEvent(app, 'book_finished');
+  const isFinished = await changeBook(app, bookId, (book, now) =>
+    book.status === 'reading'
+      ? { books: [editBook(book, { status: 'finished' }, now)] }
+      : null,
+  );
+  if (isFinished) {
+    trackEvent(app, 'book_finished');
+  }
 }
 
 /** Goes back to the first page and clears the checklist. Notes and sessions stay. */
@@ -166,6 +185,10 @@ export async function restartBook(
   bookId: string,
 ): Promise<void> {
   await changeBook(app, bookId, (book, now, state) => {
+    // Only `unarchiveBook` takes a book out of the archive, because it checks the free limit.
+    if (book.status === 'archived') {
+      return null;
+    }
     const start: Progress = {
       page: 0,
       percent: getProgressUnit(book) === 'percent' ? 0 : null,
@@ -195,11 +218,14 @@ export function unarchiveBook(
   app: AppContext,
   bookId: string,
 ): Promise<boolean> {
-  return changeBook(app, bookId, (book, now, state) =>
-    selectCanAddBook(state)
+  return changeBook(app, bookId, (book, now, state) => {
+    if (book.status !== 'archived') {
+      return {};
+    }
+    return selectCanAddBook(state)
       ? { books: [editBook(book, { status: getUnarchivedStatus(book) }, now)] }
-      : null,
-  );
+      : null;
+  });
 }
 
 /** The tombstone takes the book's chapters and notes with it. Resolves with false for the book of the open session. */

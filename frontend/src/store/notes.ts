@@ -1,7 +1,7 @@
+import { hasEqualContent } from '@reading-focus/domain/changeEntries';
 import { createNote, getDisplayText } from '@reading-focus/domain/notes';
-import type { Note } from '@reading-focus/domain/records';
+import { noteTextSchema, type Note } from '@reading-focus/domain/records';
 import { recordReview, type ReviewAnswer } from '@reading-focus/domain/review';
-import { sanitizeText } from '@reading-focus/domain/text';
 import { editRecord } from '@reading-focus/domain/time';
 import type { AppContext } from './appContext';
 import type { AppState } from './appState';
@@ -16,26 +16,40 @@ export type NoteFields = Pick<
 /**
  * Creates a note, or edits `original`: the note as it was when the editor opened. If a sync has since
  * deleted that note or changed its text, the edit becomes a second note, so that neither text is lost.
- * Resolves with false when the book has been deleted.
+ * Concurrent calls with equal `fields` save once. Resolves with false when the book has been deleted.
  */
 export function saveNote(
   app: AppContext,
   fields: NoteFields,
   original?: Note,
 ): Promise<boolean> {
-  return writeProfile(app, ({ library }, now) => {
-    if (!library.books.has(fields.bookId)) {
+  const earlierNotes = app.store.getState().library.notes;
+  return writeProfile(app, (state, now) => {
+    const { books, notes } = state.library;
+    if (!books.has(fields.bookId)) {
       return null;
     }
-    const storedNote = original && library.notes.get(original.id);
+    const validFields = { ...fields, text: noteTextSchema.parse(fields.text) };
+    const isAlreadySaved = selectBookNotes(state, fields.bookId).some(
+      note =>
+        note !== earlierNotes.get(note.id) &&
+        hasEqualContent(validFields, note),
+    );
+    if (isAlreadySaved) {
+      return {};
+    }
+    const storedNote = original && notes.get(original.id);
     const note =
       storedNote && storedNote.text === original.text
-        ? editRecord(
-            storedNote,
-            { ...fields, text: sanitizeText(fields.text) },
+        ? editRecord(storedNote, validFields, now)
+        : createNote(
+            {
+              ...validFields,
+              id: app.services.createId(),
+              sessionId: original?.sessionId ?? null,
+            },
             now,
-          )
-        : createNote({ ...fields, id: app.services.createId() }, now);
+          );
     return { changes: { notes: [note] } };
   });
 }

@@ -39,6 +39,7 @@ export async function startSession(
     };
   });
   if (hasStarted) {
+    app.store.setState({ hasUnsavedSession: false });
     await resetBlocking(app);
     trackEvent(app, 'session_started');
   }
@@ -82,8 +83,10 @@ export async function advanceSession(
 }
 
 export async function endSessionEarly(app: AppContext): Promise<void> {
-  trackEvent(app, 'session_ended_early');
-  await advanceSession(app, 'end');
+  if (app.store.getState().openSession?.state === 'active') {
+    trackEvent(app, 'session_ended_early');
+    await advanceSession(app, 'end');
+  }
 }
 
 function closeSession(
@@ -105,12 +108,13 @@ export async function unlockInEmergency(app: AppContext): Promise<void> {
     return;
   }
   try {
-    await closeSession(app, 'emergencyUnlock');
+    if (await closeSession(app, 'emergencyUnlock')) {
+      await resetBlocking(app);
+      trackEvent(app, 'emergency_unlocked');
+    }
   } catch {
-    return abandonSession(app);
+    await abandonSession(app);
   }
-  await resetBlocking(app);
-  trackEvent(app, 'emergency_unlocked');
 }
 
 /** The way out when storage fails: no minutes are credited and no emergency unlock is spent. It always unblocks. */

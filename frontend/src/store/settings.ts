@@ -1,7 +1,7 @@
 import type { ReadingWindow } from '@reading-focus/domain/records';
 import { editSettings } from '@reading-focus/domain/settings';
 import { editRecord } from '@reading-focus/domain/time';
-import { trackEvent } from './analytics';
+import { selectAnalyticsOptIn, trackEvent } from './analytics';
 import type { AppContext } from './appContext';
 import type { DeviceValues } from './persistedValues';
 import { writeDeviceValues, writeProfile } from './persistence';
@@ -26,13 +26,21 @@ export async function saveReadingTarget(
   { dailyTargetMin, windows }: ReadingTargetEdit,
 ): Promise<void> {
   const timezone = app.services.clock.getTimeZone();
-  await writeProfile(app, ({ library }, now) => ({
+  await writeProfile(app, (state, now) => ({
     changes: {
       ...(dailyTargetMin !== undefined &&
-        editSettings(library, { dailyTargetMin, timezone }, now)),
+        editSettings(
+          state.library,
+          {
+            dailyTargetMin,
+            timezone,
+            analyticsOptIn: selectAnalyticsOptIn(state),
+          },
+          now,
+        )),
       readingWindows: windows.map(window =>
         editRecord(
-          library.readingWindows.get(window.id) ?? window,
+          state.library.readingWindows.get(window.id) ?? window,
           window,
           now,
         ),
@@ -73,7 +81,11 @@ export async function setStrictMode(
   }
 }
 
+/** Takes effect in memory first, so that a failed write does not keep the user in onboarding. */
 export async function completeOnboarding(app: AppContext): Promise<void> {
-  await writeDeviceValues(app, { isOnboarded: true });
-  trackEvent(app, 'onboarding_completed');
+  if (!app.store.getState().isOnboarded) {
+    trackEvent(app, 'onboarding_completed');
+    app.store.setState({ isOnboarded: true });
+    await writeDeviceValues(app, { isOnboarded: true });
+  }
 }

@@ -14,8 +14,13 @@ export async function requestSummary(
   const state = app.store.getState();
   const isFreeGuest =
     state.identity?.type === 'guest' && !selectIsPremium(state);
-  if (isFreeGuest && state.lastGuestSummaryDate === state.today) {
-    return { failure: 'limitReached' };
+  const { lastGuestSummaryDate, today } = state;
+  if (isFreeGuest) {
+    if (lastGuestSummaryDate === today) {
+      return { failure: 'limitReached' };
+    }
+    // Reserved in memory only: a concurrent request is refused, and a kill costs no rewrite.
+    app.store.setState({ lastGuestSummaryDate: today });
   }
   try {
     const summary = await app.services.backend.summarizeNote(
@@ -23,12 +28,15 @@ export async function requestSummary(
     );
     if (isFreeGuest) {
       // If the count cannot be stored, the user still gets the rewrite.
-      await writeDeviceValues(app, { lastGuestSummaryDate: state.today }).catch(
+      await writeDeviceValues(app, { lastGuestSummaryDate: today }).catch(
         () => {},
       );
     }
     return { summary };
   } catch (error) {
+    if (isFreeGuest) {
+      app.store.setState({ lastGuestSummaryDate });
+    }
     return {
       failure: hasErrorCode(error, 'summary_limit_reached')
         ? 'limitReached'
