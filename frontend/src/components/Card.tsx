@@ -15,15 +15,15 @@ export function Card({ isTinted, style, ...props }: CardProps): ReactElement {
 }
 
 interface CardSegmentProps {
-  index: number;
-  segmentCount: number;
+  isFirst: boolean;
+  isLast: boolean;
   children: ReactNode;
 }
 
 /** One row of a card, so that the items of a virtualised list look like a single card. */
 export function CardSegment({
-  index,
-  segmentCount,
+  isFirst,
+  isLast,
   children,
 }: CardSegmentProps): ReactElement {
   const styles = useStyles();
@@ -31,11 +31,11 @@ export function CardSegment({
     <View
       style={[
         styles.segment,
-        index === 0 && styles.firstSegment,
-        index === segmentCount - 1 && styles.lastSegment,
+        isFirst && styles.firstSegment,
+        isLast && styles.lastSegment,
       ]}
     >
-      {index > 0 && <View style={styles.divider} />}
+      {!isFirst && <View style={styles.divider} />}
       {children}
     </View>
   );
@@ -47,7 +47,11 @@ export function CardGroup({ children }: { children: ReactNode }): ReactElement {
   return (
     <View>
       {rows.map((row, index) => (
-        <CardSegment key={row.key} index={index} segmentCount={rows.length}>
+        <CardSegment
+          key={row.key}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+        >
           {row}
         </CardSegment>
       ))}

@@ -9,6 +9,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../theme/layout';
 import { fontFamily } from '../theme/typography';
 import { formatNumber } from '../utils/format';
+import { listOptions } from '../utils/options';
 import { Column, Row } from './Flex';
 import { PillChoice } from './Pill';
 import { Caption, ErrorText, Text } from './Text';
@@ -16,10 +17,7 @@ import { TextField } from './TextField';
 
 const FIELD_WIDTH = 92;
 
-const UNIT_OPTIONS = [
-  { value: 'pages' as const, label: 'Pages' },
-  { value: 'percent' as const, label: 'Percent' },
-];
+const UNIT_OPTIONS = listOptions({ pages: 'Pages', percent: 'Percent' });
 
 export function formatProgressError(
   error: ProgressError | undefined,
@@ -36,10 +34,34 @@ export function formatProgressError(
   return error && messages[error];
 }
 
-interface ProgressFieldProps {
+interface ProgressUnitChoiceProps {
   value: ProgressInput;
   onChange: (value: ProgressInput) => void;
   format: BookFormat;
+}
+
+/** Changing the unit clears the number, which would otherwise mean another position. */
+export function ProgressUnitChoice({
+  value,
+  onChange,
+  format,
+}: ProgressUnitChoiceProps): ReactElement | null {
+  if (!allowsPercent(format) && value.unit === 'pages') {
+    return null;
+  }
+  return (
+    <PillChoice
+      label="Progress unit"
+      options={UNIT_OPTIONS}
+      value={value.unit}
+      onChange={unit =>
+        onChange({ unit, text: unit === value.unit ? value.text : '' })
+      }
+    />
+  );
+}
+
+interface ProgressFieldProps extends ProgressUnitChoiceProps {
   hint: string;
   error?: string;
   autoFocus?: boolean;
@@ -81,16 +103,7 @@ export function ProgressField({
         />
       </Row>
       {error ? <ErrorText>{error}</ErrorText> : null}
-      {(allowsPercent(format) || value.unit === 'percent') && (
-        <PillChoice
-          label="Progress unit"
-          options={UNIT_OPTIONS}
-          value={value.unit}
-          onChange={unit =>
-            onChange({ unit, text: unit === value.unit ? value.text : '' })
-          }
-        />
-      )}
+      <ProgressUnitChoice value={value} onChange={onChange} format={format} />
     </Column>
   );
 }

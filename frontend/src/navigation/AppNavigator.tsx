@@ -81,7 +81,7 @@ export function AppNavigator({
     const name = navigationRef.getCurrentRoute()?.name;
     // The Session route tracks each of its three screens itself.
     if (name && name !== 'Session') {
-      trackScreenView(app, name === 'Tabs' ? 'Home' : name);
+      trackScreenView(app, name);
     }
   }
 

@@ -5,7 +5,10 @@ import type { Note } from '@reading-focus/domain/records';
 
 export type PaywallReason = 'bookLimit' | 'summaryLimit';
 
-export type ScanFailure = 'notFound' | 'lookupFailed' | 'cameraFailed';
+export type BookDetailTab = 'chapters' | 'notes' | 'takeaways' | 'sessions';
+
+export type ScanFailure =
+  'noPermission' | 'notFound' | 'lookupFailed' | 'cameraFailed';
 
 export type TabParams = {
   Home: undefined;
@@ -22,7 +25,7 @@ export type RootParams = {
   ScanBook: undefined;
   ConfirmBook: { catalogBook: CatalogBook };
   EditBook: { bookId: string };
-  BookDetail: { bookId: string };
+  BookDetail: { bookId: string; tab?: BookDetailTab };
   NoteEditor: { bookId: string; kind: Note['kind']; noteId?: string };
   NoteSearch: undefined;
   Review: undefined;

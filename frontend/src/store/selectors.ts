@@ -1,4 +1,8 @@
-import { listReadingBooks } from '@reading-focus/domain/books';
+import {
+  groupByCategory,
+  listReadingBooks,
+  type CategoryGroup,
+} from '@reading-focus/domain/books';
 import { listBookChapters } from '@reading-focus/domain/chapters';
 import type { CheckIn } from '@reading-focus/domain/checkIn';
 import { countEmergencyUnlocksLeft } from '@reading-focus/domain/emergencyUnlock';
@@ -42,15 +46,21 @@ function memoizeByCollection<T, Result>(
   };
 }
 
+function sortSessions(sessions: Iterable<Session>): Session[] {
+  return sortNewestFirst(sessions, session => session.startedAt);
+}
+
 const memoized = {
   countEmergencyUnlocksLeft: memoizeByCollection(countEmergencyUnlocksLeft),
   getReadingDays: memoizeByCollection(getReadingDays),
   listBookChapters: memoizeByCollection(listBookChapters),
   listBookNotes: memoizeByCollection(listBookNotes),
   listReadingBooks: memoizeByCollection(listReadingBooks),
-  sortSessions: memoizeByCollection((sessions: Iterable<Session>) =>
-    sortNewestFirst(sessions, session => session.startedAt),
+  listBookSessions: memoizeByCollection((sessions: Iterable<Session>, bookId) =>
+    sortSessions([...sessions].filter(session => session.bookId === bookId)),
   ),
+  groupByCategory: memoizeByCollection(groupByCategory),
+  sortSessions: memoizeByCollection(sortSessions),
   getStreak: memoizeOne(getStreak),
   listDueTakeaways: memoizeOne(listDueTakeaways),
   listWindows: memoizeOne(listWindows),
@@ -103,6 +113,15 @@ export function selectBookNotes(state: AppState, bookId: string): Note[] {
   return memoized.listBookNotes(state.library.notes, bookId);
 }
 
+/** Newest first. */
+export function selectBookSessions(state: AppState, bookId: string): Session[] {
+  return memoized.listBookSessions(state.library.sessions, bookId);
+}
+
+export function selectCategoryGroups(state: AppState): CategoryGroup[] {
+  return memoized.groupByCategory(state.library.books);
+}
+
 export function selectDueTakeaways({ library, today }: AppState): Note[] {
   return memoized.listDueTakeaways(library.notes, library.reviews, today);
 }
@@ -119,6 +138,14 @@ export function selectIsPremium({
     hasStoreSubscription ||
     (identity?.type === 'account' && identity.user.isPremium)
   );
+}
+
+/** True from sign-in until the whole account has been pulled once. */
+export function selectIsAwaitingLibrary({
+  identity,
+  lastSyncedAt,
+}: AppState): boolean {
+  return identity?.type === 'account' && lastSyncedAt === null;
 }
 
 export function selectCanAddBook(state: AppState): boolean {

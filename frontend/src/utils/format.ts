@@ -78,3 +78,8 @@ export function formatSelection({
     .filter(Boolean)
     .join(' and ');
 }
+
+/** "Paperback · Fiction". Empty parts are left out. */
+export function joinDetails(...parts: (string | false | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

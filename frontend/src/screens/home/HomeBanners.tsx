@@ -1,35 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Lock from 'lucide-react-native/icons/lock';
-import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { BlockingBanner } from '../../components/BlockingBanner';
+import { OpenSessionBanner } from '../../components/OpenSessionBanner';
 import { useAppState } from '../../hooks/useApp';
 import { selectBlockingState } from '../../store/blocking';
-import { selectDueTakeaways } from '../../store/selectors';
+import {
+  selectDueTakeaways,
+  selectIsAwaitingLibrary,
+} from '../../store/selectors';
 import { formatCount } from '../../utils/format';
 
-function OpenSessionBanner(): ReactElement | null {
-  const navigation = useNavigation();
-  const session = useAppState(state => state.openSession);
-  if (!session) {
+function FirstSyncBanner(): ReactElement | null {
+  const isAwaitingLibrary = useAppState(selectIsAwaitingLibrary);
+  const hasFailed = useAppState(state => state.syncActivity === 'failed');
+  if (!isAwaitingLibrary) {
     return null;
   }
-  const action = {
-    label: 'Open',
-    onPress: () => navigation.navigate('Session', { sessionId: session.id }),
-  };
-  return session.state === 'active' ? (
+  return (
     <Banner
-      icon={Timer}
-      tone="primary"
-      title="Your session is running"
-      action={action}
+      icon={CloudDownload}
+      tone="neutral"
+      title="Your library is on its way"
+      description={
+        hasFailed ? 'It will arrive once the server can be reached.' : undefined
+      }
     />
-  ) : (
-    <Banner icon={Lock} title="Finish check-in to unlock" action={action} />
   );
 }
 
@@ -57,6 +56,7 @@ export function HomeBanners(): ReactElement {
     <>
       <OpenSessionBanner />
       {hasUnblockFailed && <BlockingBanner />}
+      <FirstSyncBanner />
       <UnreadableRecordsBanner />
     </>
   );

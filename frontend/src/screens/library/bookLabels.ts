@@ -1,0 +1,14 @@
+import type { BookFormat, BookStatus } from '@reading-focus/domain/records';
+
+export const FORMAT_LABELS: Record<BookFormat, string> = {
+  paperback: 'Paperback',
+  hardcover: 'Hardcover',
+  ebook: 'E-book',
+  pdf: 'PDF',
+};
+
+export const STATUS_LABELS: Record<BookStatus, string> = {
+  reading: 'Reading',
+  finished: 'Finished',
+  archived: 'Archived',
+};

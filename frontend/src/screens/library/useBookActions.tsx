@@ -1,0 +1,68 @@
+import type { Book } from '@reading-focus/domain/records';
+import { useState, type ReactNode } from 'react';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { showToast } from '../../components/Toast';
+import { useAction, type Action } from '../../hooks/useAction';
+import { useApp } from '../../hooks/useApp';
+import { usePaywall } from '../../hooks/usePaywall';
+import {
+  archiveBook,
+  deleteBook,
+  selectIsBookInSession,
+  unarchiveBook,
+} from '../../store/books';
+
+export interface BookActions {
+  toggleArchived: (book: Book) => void;
+  /** Asks for confirmation first. */
+  requestDeletion: (book: Book) => void;
+}
+
+function showOpenSessionToast(): void {
+  showToast('Finish your session on this book first.', 'error');
+}
+
+/** Archiving and deleting. Render `deletionSheet` in the screen; `onDeleted` follows a deletion. */
+export function useBookActions(
+  onDeleted?: () => void,
+): BookActions & { deletionSheet: ReactNode } {
+  const app = useApp();
+  const openPaywall = usePaywall('bookLimit');
+  const [bookToDelete, setBookToDelete] = useState<Book | null>(null);
+
+  async function confirmDeletion(book: Book): Promise<void> {
+    if (await deleteBook(app, book.id)) {
+      showToast('Book deleted');
+      onDeleted?.();
+    }
+  }
+
+  const archiving = useAction(async (book: Book) =>
+    (await archiveBook(app, book.id))
+      ? showToast('Moved to your archive')
+      : showOpenSessionToast(),
+  );
+  const unarchiving: Action<[Book]> = useAction(async (book: Book) =>
+    (await unarchiveBook(app, book.id))
+      ? showToast('Back in your library')
+      : openPaywall(() => unarchiving.run(book)),
+  );
+
+  return {
+    toggleArchived: book =>
+      (book.status === 'archived' ? unarchiving : archiving).run(book),
+    requestDeletion: book =>
+      selectIsBookInSession(app.store.getState(), book.id)
+        ? showOpenSessionToast()
+        : setBookToDelete(book),
+    deletionSheet: bookToDelete && (
+      <ConfirmSheet
+        title={`Delete “${bookToDelete.title}”?`}
+        description="Its chapters and notes are deleted too. Your sessions and your streak stay."
+        confirmLabel="Delete book"
+        onConfirm={() => confirmDeletion(bookToDelete)}
+        onClose={() => setBookToDelete(null)}
+      />
+    ),
+  };
+}
