@@ -1,20 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PaywallReason } from '../navigation/routes';
+import type { AppState } from '../store/appState';
 import { selectCanAddBook, selectIsPremium } from '../store/selectors';
 import { useApp } from './useApp';
 import { useOnReturn } from './useOnReturn';
+
+export function selectIsLimitLifted(
+  state: AppState,
+  reason: PaywallReason,
+): boolean {
+  return reason === 'bookLimit'
+    ? selectCanAddBook(state)
+    : selectIsPremium(state);
+}
 
 /** Returns a function that opens the Paywall, and calls `retry` if the limit is lifted when the user comes back. */
 export function usePaywall(reason: PaywallReason): (retry: () => void) => void {
   const app = useApp();
   const navigation = useNavigation();
   const runOnReturn = useOnReturn();
-  const selectIsLimitLifted =
-    reason === 'bookLimit' ? selectCanAddBook : selectIsPremium;
 
   return retry => {
     runOnReturn(() => {
-      if (selectIsLimitLifted(app.store.getState())) {
+      if (selectIsLimitLifted(app.store.getState(), reason)) {
         retry();
       }
     });

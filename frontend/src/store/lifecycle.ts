@@ -5,9 +5,12 @@ import type { AppContext } from './appContext';
 import { reconcileBlocking } from './blocking';
 import { deviceValuesSchema } from './persistedValues';
 import { openDeviceStore } from './persistence';
+import { refreshPremium, watchAccountPremium } from './premium';
 import { readProfile } from './profile';
 import { reconcileReminders, watchReminderInputs } from './reminders';
 import { advanceSession } from './session';
+import { syncNow } from './sync';
+import { startSyncScheduler } from './syncScheduler';
 
 const CLOCK_POLL_INTERVAL_MS = 1000;
 
@@ -43,7 +46,7 @@ export async function pollClock(app: AppContext): Promise<void> {
 }
 
 /**
- * Catches up with whatever changed in the background: time, time zone and permissions.
+ * Catches up with whatever changed in the background: time, permissions, the account and the subscription.
  * Then polls the clock until the returned function is called.
  */
 export function enterForeground(app: AppContext): Unsubscribe {
@@ -52,6 +55,8 @@ export function enterForeground(app: AppContext): Unsubscribe {
     reconcileBlocking(app),
     reconcileReminders(app),
     app.services.notificationScheduler.clearDelivered(),
+    syncNow(app),
+    refreshPremium(app),
   ]);
   const intervalId = setInterval(() => pollClock(app), CLOCK_POLL_INTERVAL_MS);
   return () => clearInterval(intervalId);
@@ -63,7 +68,12 @@ export function startWatchers(app: AppContext): Unsubscribe {
     app.services.networkMonitor.subscribe(isOnline =>
       app.store.setState({ isOnline }),
     ),
+    app.services.appBlocker.subscribeToStatusChange(() =>
+      reconcileBlocking(app),
+    ),
     watchReminderInputs(app),
+    watchAccountPremium(app),
+    startSyncScheduler(app),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -84,7 +84,10 @@ export function AppList({
         <SectionLabel style={styles.sectionLabel}>{section.title}</SectionLabel>
       )}
       renderItem={({ item, index, section }) => (
-        <CardSegment index={index} segmentCount={section.data.length}>
+        <CardSegment
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
+        >
           <AppRow
             app={item}
             description={describeCategoryBlock(item, rules)}

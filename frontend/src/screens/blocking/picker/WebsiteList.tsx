@@ -33,7 +33,10 @@ export function WebsiteList({
         ) : null
       }
       renderItem={({ item: domain, index }) => (
-        <CardSegment index={index} segmentCount={domains.length}>
+        <CardSegment
+          isFirst={index === 0}
+          isLast={index === domains.length - 1}
+        >
           <ListRow
             icon={Globe}
             title={domain}
