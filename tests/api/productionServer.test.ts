@@ -86,7 +86,7 @@ test('the dev API allows loopback origins only', async () => {
   );
 });
 
-test('SIGTERM lets a request in flight finish, then exits with code 0', async context => {
+async function sendSigtermDuringRequest(context) {
   const server = await startProductionServer(context);
   const lock = await lockTable(context, devApi.databaseUrl, 'rate_limits');
   const search = server.request('GET', '/books/search?q=dune');
@@ -94,6 +94,21 @@ test('SIGTERM lets a request in flight finish, then exits with code 0', async co
   server.child.kill('SIGTERM');
   await server.waitForLogEntry('shutting down');
   await lock.release();
-  assert.equal((await search).status, 200);
-  assert.deepEqual(await server.exited, [0, null]);
+  return { response: await search, exit: await server.exited };
+}
+
+test('SIGTERM during a request', async context => {
+  const { response, exit } = await sendSigtermDuringRequest(context);
+
+  await context.test('lets the request finish', () => {
+    assert.equal(response.status, 200);
+  });
+
+  await context.test('ends keep-alive on its connection', () => {
+    assert.equal(response.headers.get('connection'), 'close');
+  });
+
+  await context.test('ends the process with code 0', () => {
+    assert.deepEqual(exit, [0, null]);
+  });
 });

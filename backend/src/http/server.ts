@@ -1,5 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import {
+  createServer,
+  type RequestListener,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 /** Above the 60 s that proxies commonly keep an idle connection, so that the proxy closes first. */
@@ -16,19 +20,19 @@ export async function startHttpServer(
   address: { port: number; host?: string },
 ): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
-  let pendingRequestCount = 0;
+  const pendingResponses = new Set<ServerResponse>();
 
-  // `server.close` alone waits for the keep-alive timeout of each connection that was busy.
+  // `server.close` alone also waits for each connection that is open without a complete request.
   function closeConnectionsIfDrained(): void {
-    if (!server.listening && pendingRequestCount === 0) {
+    if (!server.listening && pendingResponses.size === 0) {
       server.closeAllConnections();
     }
   }
 
   server.prependListener('request', (_request, response) => {
-    pendingRequestCount += 1;
+    pendingResponses.add(response);
     response.once('close', () => {
-      pendingRequestCount -= 1;
+      pendingResponses.delete(response);
       closeConnectionsIfDrained();
     });
   });
@@ -38,6 +42,12 @@ export async function startHttpServer(
     port: (server.address() as AddressInfo).port,
     async close() {
       const closed = once(server.close(), 'close');
+      // A busy proxy would otherwise keep sending requests on its open connections.
+      for (const response of pendingResponses) {
+        if (!response.headersSent) {
+          response.setHeader('Connection', 'close');
+        }
+      }
       closeConnectionsIfDrained();
       await closed;
     },
