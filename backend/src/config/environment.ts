@@ -16,7 +16,11 @@ export const databaseUrlSchema = z
     }
   });
 
-export const httpUrlSchema = z.url({ protocol: /^https?$/ });
+export const httpUrlSchema = z.url({
+  protocol: /^https?$/,
+  error: ({ input }) =>
+    input ? 'must be an http:// or https:// URL' : undefined,
+});
 
 /** Trims each value and drops the empty ones, such as those left blank in a copy of `.env.example`. */
 export function normalizeEnvironment(
