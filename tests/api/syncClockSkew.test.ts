@@ -90,3 +90,12 @@ test("clamping keeps a session's minutes", async () => {
   const { changes } = await account.syncChanges({ sessions: [session] });
   assert.deepEqual(changes.sessions, [{ ...session, updatedAt: SERVER_TIME }]);
 });
+
+test('a replay changes nothing once its clamped timestamp is no longer ahead', async () => {
+  const account = await createSyncAccount(api);
+  await account.syncChanges(buildRename('clamped', 8));
+  await account.syncChanges(buildRename('later', 2));
+  clock.setTime(getTimestamp(4));
+  await account.syncChanges(buildRename('clamped', 8));
+  assert.equal((await account.pullRecords()).books[0].title, 'later');
+});

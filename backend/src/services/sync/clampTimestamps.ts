@@ -9,7 +9,7 @@ import {
   type Timestamp,
 } from '@reading-focus/domain/time';
 import type { PoolClient } from 'pg';
-import { saveClampedTimes } from './history.repository';
+import { findClampedTimes, saveClampedTimes } from './history.repository';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
@@ -28,7 +28,7 @@ type TimestampFields = Partial<
   Record<(typeof CLAMPED_FIELDS)[number], Timestamp | null>
 >;
 
-function listTimestamps(record: TimestampFields): Timestamp[] {
+function listTimestamps({ record }: { record: TimestampFields }): Timestamp[] {
   return CLAMPED_FIELDS.map(field => record[field]).filter(
     time => typeof time === 'string',
   );
@@ -56,26 +56,29 @@ export async function clampTimestamps(
   const limit = new Date(now.getTime() + MAX_CLOCK_SKEW_MS).toISOString();
   const isAhead = (time: Timestamp): boolean => time > limit;
   const futureEntries = entries.filter(entry =>
-    listTimestamps(entry.record).some(isAhead),
+    listTimestamps(entry).some(isAhead),
   );
-  if (futureEntries.length === 0) {
-    return entries;
+  if (futureEntries.length > 0) {
+    // An edit must not lose to the version that it replaces, which may be slightly ahead of `now`.
+    const clampedTime = futureEntries
+      .flatMap(entry => findEntry(stored, entry) ?? [])
+      .flatMap(listTimestamps)
+      .reduce(
+        (latest, storedTime) => getNextTimestamp(storedTime, new Date(latest)),
+        now.toISOString(),
+      );
+    const futureTimes = futureEntries.flatMap(listTimestamps).filter(isAhead);
+    await saveClampedTimes(client, userId, futureTimes, clampedTime);
   }
 
-  // An edit must not lose to the version that it replaces, which may be slightly ahead of `now`.
-  const clampedTime = futureEntries
-    .flatMap(entry => listTimestamps(findEntry(stored, entry)?.record ?? {}))
-    .reduce(
-      (latest, storedTime) => getNextTimestamp(storedTime, new Date(latest)),
-      now.toISOString(),
-    );
-  const replacements = await saveClampedTimes(
+  // A replay is clamped as its first push was, even once its timestamps are no longer ahead.
+  const possibleReplays = entries.filter(entry => findEntry(stored, entry));
+  const replacements = await findClampedTimes(
     client,
     userId,
-    futureEntries
-      .flatMap(entry => listTimestamps(entry.record))
-      .filter(isAhead),
-    clampedTime,
+    [...futureEntries, ...possibleReplays].flatMap(listTimestamps),
   );
-  return entries.map(entry => replaceTimestamps(entry, replacements));
+  return replacements.size === 0
+    ? entries
+    : entries.map(entry => replaceTimestamps(entry, replacements));
 }

@@ -70,23 +70,36 @@ export async function isInHistory(
   return rowCount === 1;
 }
 
-/** Maps each of `pushedTimes` to `clampedTime`, or to the time that an earlier push clamped it to. */
+/** Maps each of `pushedTimes` to `clampedTime`, unless an earlier push has mapped it. */
 export async function saveClampedTimes(
   client: PoolClient,
   userId: string,
   pushedTimes: Timestamp[],
   clampedTime: Timestamp,
+): Promise<void> {
+  await client.query(
+    `INSERT INTO clamped_timestamps (user_id, pushed_time, clamped_time)
+     SELECT $1, unnest($2::timestamptz[]), $3
+     ON CONFLICT DO NOTHING`,
+    [userId, pushedTimes, clampedTime],
+  );
+}
+
+/** The clamped time of each of `pushedTimes` that has one. */
+export async function findClampedTimes(
+  client: PoolClient,
+  userId: string,
+  pushedTimes: Timestamp[],
 ): Promise<Map<Timestamp, Timestamp>> {
-  // The update changes nothing; it makes RETURNING include the existing rows.
+  if (pushedTimes.length === 0) {
+    return new Map();
+  }
   const { rows } = await client.query<{
     pushed_time: Date;
     clamped_time: Date;
   }>(
-    `INSERT INTO clamped_timestamps (user_id, pushed_time, clamped_time)
-     SELECT DISTINCT $1::uuid, unnest($2::timestamptz[]), $3::timestamptz
-     ON CONFLICT (user_id, pushed_time) DO UPDATE SET clamped_time = clamped_timestamps.clamped_time
-     RETURNING pushed_time, clamped_time`,
-    [userId, pushedTimes, clampedTime],
+    'SELECT pushed_time, clamped_time FROM clamped_timestamps WHERE user_id = $1 AND pushed_time = ANY($2)',
+    [userId, pushedTimes],
   );
   return new Map(
     rows.map(row => [
