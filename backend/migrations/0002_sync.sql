@@ -63,6 +63,7 @@ CREATE TABLE chapters (
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON chapters (user_id, change_number);
+CREATE INDEX ON chapters (user_id, book_id);
 
 CREATE TABLE notes (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -79,6 +80,7 @@ CREATE TABLE notes (
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON notes (user_id, change_number);
+CREATE INDEX ON notes (user_id, book_id);
 
 -- Earlier texts of a note, by hash. They distinguish the replay of a push that
 -- was since edited from a conflicting edit, whose text must be kept.
