@@ -1,5 +1,5 @@
 import { sanitizeText } from '@reading-focus/domain/text';
-import { readCsvRecords, type CsvRecord } from './csvRecords';
+import { readCsvRecords, type CsvColumn, type CsvRecord } from './csvRecords';
 import {
   cleanAuthor,
   cleanTitle,
@@ -11,12 +11,26 @@ import type { ImportReport } from './importReport';
 
 const LIST_SEPARATOR = '|';
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
-const COVER_ID = /^[\w.-]{1,100}$/;
+const MIN_UNPADDED_ISBN_LENGTH = 7;
+const COVER_ID = /^\w[\w.-]{0,99}$/;
 // A count has no fraction, so "1,234" and "1.234" are both 1234, and "320.0" is 320.
-const FORMATTED_COUNT = /^(\d+|\d{1,3}(?:[,.'’\s]\d{3})+)(?:[.,]00?)?$/;
+const GROUPED_NUMBER = /^(\d+|\d{1,3}(?:[,.'’\s]\d{3})+)(?:[.,]00?)?$/;
+const SCIENTIFIC_NUMBER = /^(\d)[.,](\d+)E\+(\d+)$/i;
+
+/** Returns the digits of a whole number in any spreadsheet format, or null if `text` is not one. */
+function parseDigits(text: string): string | null {
+  const asciiText = text.normalize('NFKC');
+  const [, firstDigit, fraction, exponent] =
+    SCIENTIFIC_NUMBER.exec(asciiText) ?? [];
+  // "5.35E+02" is 535, but "1.15E+07" has lost digits.
+  if (fraction?.length === Number(exponent)) {
+    return firstDigit + fraction;
+  }
+  return GROUPED_NUMBER.exec(asciiText)?.[1]?.replace(/\D/g, '') ?? null;
+}
 
 function parseCount(text: string): number | null {
-  const count = Number(FORMATTED_COUNT.exec(text)?.[1]?.replace(/\D/g, ''));
+  const count = Number(parseDigits(text) ?? NaN);
   return count <= MAX_POSTGRES_INTEGER ? count : null;
 }
 
@@ -26,9 +40,17 @@ function parsePageCount(text: string): number | null {
 }
 
 function parseCoverId(text: string): string | null {
-  const numericId = /^[1-9]/.test(text) ? parseCount(text) : null;
-  const coverId = String(numericId ?? text);
-  return COVER_ID.test(coverId) && !coverId.startsWith('-') ? coverId : null;
+  const coverId = parseDigits(text) ?? text;
+  return COVER_ID.test(coverId) ? coverId : null;
+}
+
+/** Undoes a spreadsheet's number format, which also drops the leading zeros of an ISBN-10. */
+function cleanIsbn(text: string): string {
+  const isbnText = sanitizeText(text);
+  const digits = parseDigits(isbnText) ?? '';
+  return digits.length >= MIN_UNPADDED_ISBN_LENGTH
+    ? digits.padStart(10, '0')
+    : isbnText;
 }
 
 function splitList(
@@ -46,7 +68,7 @@ function parseBook(
   report: ImportReport,
 ): ImportedBook | null {
   function parseOptionalField<Value>(
-    column: Parameters<typeof getField>[0],
+    column: CsvColumn,
     parseText: (text: string) => Value | null,
   ): Value | null {
     const text = getField(column);
@@ -67,7 +89,7 @@ function parseBook(
     report.skipRow('repeated header', location);
     return null;
   }
-  const isbnTexts = splitList(getField('isbns'), sanitizeText);
+  const isbnTexts = splitList(getField('isbns'), cleanIsbn);
   return {
     sourceId,
     title,

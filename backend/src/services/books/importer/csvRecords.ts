@@ -19,16 +19,12 @@ const MAX_HEADER_ROW_NUMBER = 20;
 /** Stops an unclosed quote from reading the rest of the file into memory. */
 const MAX_RECORD_SIZE = 1_000_000;
 
+export type CsvColumn = (typeof COLUMNS)[number];
+
 export interface CsvRecord {
   /** Such as `row 12`, numbered as a spreadsheet numbers it. */
   location: string;
-  getField(column: (typeof COLUMNS)[number]): string;
-}
-
-interface Header {
-  delimiter: string;
-  rowNumber: number;
-  columns: string[];
+  getField(column: CsvColumn): string;
 }
 
 async function* readText(path: string): AsyncGenerator<string> {
@@ -43,7 +39,7 @@ function readRows(path: string, options: Options): AsyncIterable<string[]> {
   const parser = parse({
     record_delimiter: ['\n', '\r\n', '\r'],
     relax_column_count: true,
-    relax_quotes: true,
+    trim: true,
     max_record_size: MAX_RECORD_SIZE,
     ...options,
   });
@@ -57,15 +53,18 @@ function parseColumnName(name: string): string {
   return COLUMNS.find(column => column.replace('_', '') === letters) ?? letters;
 }
 
-async function findHeader(path: string): Promise<Header> {
+function isHeader(row: string[]): boolean {
+  const columns = row.map(parseColumnName);
+  return COLUMNS.filter(column => columns.includes(column)).length > 1;
+}
+
+/** Returns the delimiter of the header row. */
+async function findDelimiter(path: string): Promise<string> {
   for (const delimiter of DELIMITERS) {
-    let rowNumber = 0;
     const options = { delimiter, quote: false, to: MAX_HEADER_ROW_NUMBER };
     for await (const row of readRows(path, options)) {
-      rowNumber += 1;
-      const columns = row.map(parseColumnName);
-      if (COLUMNS.filter(column => columns.includes(column)).length > 1) {
-        return { delimiter, rowNumber, columns };
+      if (isHeader(row)) {
+        return delimiter;
       }
     }
   }
@@ -74,7 +73,8 @@ async function findHeader(path: string): Promise<Header> {
   );
 }
 
-function validateColumns(path: string, columns: string[]): void {
+function parseHeader(path: string, row: string[]): string[] {
+  const columns = row.map(parseColumnName);
   const missingColumns = REQUIRED_COLUMNS.filter(
     column => !columns.includes(column),
   );
@@ -87,6 +87,7 @@ function validateColumns(path: string, columns: string[]): void {
   if (repeatedColumn) {
     throw new Error(`${path} has the column ${repeatedColumn} more than once`);
   }
+  return columns;
 }
 
 /** Streams the non-empty data rows of the UTF-8 CSV file at `path`. */
@@ -94,26 +95,24 @@ export async function* readCsvRecords(
   path: string,
   report: ImportReport,
 ): AsyncGenerator<CsvRecord> {
-  const header = await findHeader(path);
-  const { columns, delimiter } = header;
-  validateColumns(path, columns);
-  const columnCount = columns.findLastIndex(column => column !== '') + 1;
-
+  const delimiter = await findDelimiter(path);
+  let columns: string[] = [];
   let rowNumber = 0;
   for await (const row of readRows(path, { delimiter })) {
     rowNumber += 1;
-    const filledCount = row.findLastIndex(field => field.trim() !== '') + 1;
-    if (rowNumber <= header.rowNumber || filledCount === 0) {
+    if (row.every(field => field === '')) {
       continue;
     }
     const location = `row ${rowNumber}`;
-    if (filledCount > columnCount) {
+    if (columns.length === 0) {
+      columns = isHeader(row) ? parseHeader(path, row) : [];
+    } else if (row.length > columns.length) {
       report.skipRow('more fields than the header', location);
-      continue;
+    } else {
+      yield {
+        location,
+        getField: column => row[columns.indexOf(column)]?.trim() ?? '',
+      };
     }
-    yield {
-      location,
-      getField: column => row[columns.indexOf(column)]?.trim() ?? '',
-    };
   }
 }

@@ -11,6 +11,10 @@ import {
 } from '@reading-focus/domain/text';
 import type { ImportReport } from './importReport';
 
+/** Library records write "0441172717 (pbk.)". */
+const ISBN_QUALIFIER = /\(.*/;
+const ROUNDED_NUMBER = /^\d[.,]\d+E\+\d+$/i;
+
 export interface ImportedEdition {
   /** ISBN-13. */
   isbn: string;
@@ -60,12 +64,11 @@ export function parseIsbns(
 ): string[] {
   const isbns = new Set<string>();
   for (const text of texts) {
-    // A spreadsheet drops the leading zeros of an ISBN-10.
-    const isbn = parseIsbn(text.length >= 7 ? text.padStart(10, '0') : text);
+    const isbn = parseIsbn(text.replace(ISBN_QUALIFIER, ''));
     if (isbn) {
       isbns.add(isbn);
     } else {
-      const reason = /^\d[.,]\d+E\+\d+$/i.test(text)
+      const reason = ROUNDED_NUMBER.test(text)
         ? 'ISBN rounded by a spreadsheet; format the column as text'
         : 'invalid ISBN';
       report.ignoreValue(reason, location);

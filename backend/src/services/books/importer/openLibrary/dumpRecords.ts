@@ -10,6 +10,10 @@ import type { ImportReport } from '../importReport';
 import type { DumpKind } from './dumpFiles';
 import type { Edition } from './openLibrary.repository';
 
+export const MALFORMED_LINE = 'malformed line';
+const READER_ENTRY_FIELD_COUNT = 4;
+/** Undetermined, multiple and no linguistic content. */
+const UNSPECIFIC_LANGUAGES = new Set(['und', 'mul', 'zxx']);
 const MAX_ALIASES_PER_AUTHOR = 3;
 const LATIN_LETTER = /[a-z]/i;
 
@@ -65,12 +69,22 @@ function formatAuthorIds(keys: string[]): string {
   return `{${ids.join(',')}}`;
 }
 
-/** Reads "384" and "xii, 384 p.", but not "2 v." or "p. cm.". */
-function parsePagination(pagination: string): number {
-  return Number(/^\d+$|\d+(?=\]? ?(?:p|pp|pages)\b)/.exec(pagination)?.[0]);
+/** Returns the code in a key such as `/languages/eng`. */
+function parseLanguage(key: string | undefined): string | null {
+  const code = /\/([a-z]{3})$/.exec(key ?? '')?.[1];
+  return code && !UNSPECIFIC_LANGUAGES.has(code) ? code : null;
 }
 
-/** Returns the staging row for the tab-separated `fields` of a line, or the reason to skip it. */
+/** Reads "384" and "3 p. l., 384, [2] p." as 384. Returns NaN for "2 v." or "p. cm.". */
+function parsePagination(pagination: string): number {
+  const numbers = pagination.match(/^\d+$|\d+(?=.{0,40}(?:p|pp|pages)\b)/g);
+  return numbers ? Math.max(...numbers.map(Number)) : NaN;
+}
+
+/**
+ * Returns the staging row for the tab-separated `fields` of a line, the reason to
+ * skip the line, or null for a valid line that the catalog does not need.
+ */
 type LineParser = (
   fields: string[],
   report: ImportReport,
@@ -89,7 +103,7 @@ function createRecordParser<Value>(
     const id = parseKey(fields[1], typeLetter);
     const record = parseRecord(schema, fields);
     return id === null || record === null
-      ? 'malformed line'
+      ? MALFORMED_LINE
       : createRow(id, record, report);
   };
 }
@@ -140,7 +154,7 @@ const parseEditionLine = createRecordParser(
     ];
     const edition: Edition = {
       title: cleanTitle(record.title),
-      language: /\/([a-z]{3})$/.exec(record.languages[0] ?? '')?.[1] ?? null,
+      language: parseLanguage(record.languages[0]),
       pageCount: pageCounts.find(isValidPageCount) ?? null,
       coverId: getCoverId(record.covers),
       isbns: parseIsbns(
@@ -159,26 +173,28 @@ const parseEditionLine = createRecordParser(
 );
 
 const parseRedirectLine: LineParser = fields => {
+  const record = parseRecord(redirectSchema, fields);
+  if (record === null) {
+    return MALFORMED_LINE;
+  }
   const typeLetter = fields[1]?.at(-1);
   if (typeLetter !== 'A' && typeLetter !== 'W') {
     return null;
   }
   const sourceId = parseKey(fields[1], typeLetter);
-  const targetId = parseKey(
-    parseRecord(redirectSchema, fields)?.location,
-    typeLetter,
-  );
+  const targetId = parseKey(record.location, typeLetter);
   return sourceId === null || targetId === null
-    ? 'malformed line'
+    ? 'invalid redirect'
     : [typeLetter, sourceId, targetId];
 };
 
-const parseReaderEntryLine: LineParser = ([workKey]) => {
-  const workId = parseKey(workKey, 'W');
-  return workId === null ? 'malformed line' : [workId];
+const parseReaderEntryLine: LineParser = fields => {
+  const workId = parseKey(fields[0], 'W');
+  return workId === null || fields.length !== READER_ENTRY_FIELD_COUNT
+    ? MALFORMED_LINE
+    : [workId];
 };
 
-/** A parser returns null for a valid line that the catalog has no use for. */
 export const LINE_PARSERS: Record<DumpKind, LineParser> = {
   authors: parseAuthorLine,
   works: parseWorkLine,

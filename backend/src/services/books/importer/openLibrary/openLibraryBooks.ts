@@ -4,7 +4,7 @@ import { beginImportTransaction } from '../importConnection';
 import type { ImportedBook } from '../importedBook';
 import type { ImportReport } from '../importReport';
 import { findDumpPath, readDumpLines, type DumpKind } from './dumpFiles';
-import { LINE_PARSERS } from './dumpRecords';
+import { LINE_PARSERS, MALFORMED_LINE } from './dumpRecords';
 import {
   createStagingTables,
   readWorks,
@@ -44,16 +44,26 @@ async function* readStagingRows(
 ): AsyncGenerator<CopyRow> {
   const progressLabel = `Lines of ${kind}`;
   let lineNumber = 0;
+  let hasWellFormedLine = false;
   for await (const line of readDumpLines(path)) {
     lineNumber += 1;
     report.logRowCount(progressLabel, lineNumber);
-    const result =
-      line.trim() === '' ? null : LINE_PARSERS[kind](line.split('\t'), report);
+    const text = line.trim();
+    if (text === '') {
+      continue;
+    }
+    const result = LINE_PARSERS[kind](text.split('\t'), report);
+    hasWellFormedLine ||= result !== MALFORMED_LINE;
     if (typeof result === 'string') {
       report.skipRow(result, `${kind} line ${lineNumber}`);
     } else if (result) {
       yield result;
     }
+  }
+  if (!hasWellFormedLine) {
+    throw new Error(
+      `${path} is empty or is not a tab-separated Open Library ${kind} dump`,
+    );
   }
 }
 

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@reading-focus/domain/searchText';
 import { createTitleKey, splitWords } from '../../search/words';
 import { cleanTitle, type ImportedBook } from '../importedBook';
 import type { Edition, Work } from './openLibrary.repository';
@@ -10,6 +11,15 @@ function listTitles(editions: Edition[]): string[] {
   }
   counts.delete('');
   return [...counts].sort((a, b) => b[1] - a[1]).map(([title]) => title);
+}
+
+/** A work can list duplicate author records, such as "Tim Butcher" and "TIM BUTCHER". */
+function listAuthorNames({ authors }: Work): string[] {
+  const names = authors.map(({ name }) => name);
+  const keys = names.map(normalizeSearchText);
+  return names.filter(
+    (name, index) => keys.indexOf(normalizeSearchText(name)) === index,
+  );
 }
 
 /** Returns the edition with the median page count, or undefined if none has a page count. */
@@ -56,7 +66,7 @@ function createBook(
     sourceId: work.key,
     title,
     alternativeTitles,
-    authors: [...new Set(work.authors.map(author => author.name))],
+    authors: listAuthorNames(work),
     authorAliases: work.authors.flatMap(author => author.aliases),
     pageCount: medianEdition?.pageCount ?? null,
     popularityCount: work.popularityCount,
