@@ -9,7 +9,7 @@ import {
 
 /** More words than this add index work without narrowing the match. */
 const MAX_REQUIRED_WORD_COUNT = 6;
-const MIN_SPLIT_PART_LENGTH = 2;
+const MIN_SECOND_PART_LENGTH = 2;
 const MAX_SPLIT_WORD_LENGTH = 24;
 /** Shorter text matches too many titles by chance. */
 const MIN_SELECTIVE_LENGTH = 4;
@@ -51,19 +51,21 @@ function getTypedOperands({ text, isLast }: QueryWord): string[] {
 
 /** The tsquery operands for `text` with a space missing inside it. */
 function getSplitOperands(text: string): string[] {
-  const characters =
-    text.length <= MAX_SPLIT_WORD_LENGTH ? Array.from(text) : [];
+  if (text.length > MAX_SPLIT_WORD_LENGTH) {
+    return [];
+  }
+  const characters = Array.from(text);
   return characters
-    .slice(MIN_SPLIT_PART_LENGTH)
+    .slice(0, -MIN_SECOND_PART_LENGTH)
     .map((_, index) => characters.toSpliced(index + 1, 0, ' & ').join(''));
 }
 
 /** The tsquery operands for a word and its likely corrections. */
 function getCorrectedOperands(word: QueryWord): string[] {
-  const isUnexplained = !word.isKnown && word.corrections.length === 0;
+  const isUnmatched = !word.isKnown && word.corrections.length === 0;
   return [
     ...getTypedOperands(word),
-    ...(isUnexplained ? getSplitOperands(word.text) : word.corrections),
+    ...(isUnmatched ? getSplitOperands(word.text) : word.corrections),
   ];
 }
 

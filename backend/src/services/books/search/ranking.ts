@@ -94,10 +94,12 @@ function getAuthorCost(
   if (hasTitle) {
     return hasSurname ? COSTS.nameBesideTitle : COSTS.nameFragmentBesideTitle;
   }
-  if (typedCount > 1) {
-    return hasSurname ? COSTS.fullNameOnly : COSTS.surnameOnly;
+  if (hasSurname && words.length > 1 && states[0] === 'matched') {
+    return COSTS.fullNameOnly;
   }
-  return hasSurname ? COSTS.surnameOnly : COSTS.nameFragmentOnly;
+  return hasSurname || typedCount > 1
+    ? COSTS.surnameOnly
+    : COSTS.nameFragmentOnly;
 }
 
 /** Returns null if `candidate` explains too little of the query to be shown. */
@@ -120,9 +122,17 @@ function scoreCandidate(
   const titleStates = remainingStates.splice(0, titleWords.length);
   const hasTitle = titleStates.some(state => state !== 'unmatched');
   const titleCost = hasTitle ? getTitleCost(title, titleWords, titleStates) : 0;
+  // "alexander the" is not the title "The Crossover" with its author's surname.
+  const isTitleNamed = titleWords.some(
+    (word, index) => titleStates[index] !== 'unmatched' && !isStopWord(word),
+  );
   const authorCost = Math.min(
     ...authorWordLists.map(words =>
-      getAuthorCost(words, remainingStates.splice(0, words.length), hasTitle),
+      getAuthorCost(
+        words,
+        remainingStates.splice(0, words.length),
+        isTitleNamed,
+      ),
     ),
   );
   const hasAuthor = Number.isFinite(authorCost);

@@ -23,7 +23,7 @@ const MAX_QUERY_WORD_COUNT = 20;
 const MAX_KNOWN_WORD_CORRECTIONS = 4;
 const MAX_UNKNOWN_WORD_CORRECTIONS = 16;
 /** A match that costs more (see `ranking.ts`) may hide a better one that the strict filter missed. */
-const MAX_CONVINCING_COST = 8;
+const MAX_STRICT_MATCH_COST = 8;
 
 async function lookUpWords(pool: Pool, texts: string[]): Promise<QueryWord[]> {
   const similarWordLists = await findSimilarWords(pool, texts);
@@ -40,7 +40,10 @@ async function lookUpWords(pool: Pool, texts: string[]): Promise<QueryWord[]> {
   });
 }
 
-/** Lets the first long unknown word have two typos, or one typo while it is unfinished. */
+/**
+ * Lets one long unknown word, the one with the fewest corrections, have two typos,
+ * or one typo while it is unfinished.
+ */
 async function addDistantCorrections(
   pool: Pool,
   words: QueryWord[],
@@ -84,7 +87,7 @@ export async function searchTitles(
   // Each unknown word costs any title a typo; the limit already allows for one.
   const unknownCount = words.filter(word => !word.isKnown).length;
   const unavoidableCost = Math.max(0, unknownCount - 1) * TYPO_COST;
-  if (strictRanking.lowestCost - unavoidableCost <= MAX_CONVINCING_COST) {
+  if (strictRanking.lowestCost - unavoidableCost <= MAX_STRICT_MATCH_COST) {
     return strictRanking.candidates;
   }
   const relaxedCandidates = await findCandidates(

@@ -10,7 +10,7 @@ const COSTS = {
   unfinishedWord: 0.5,
   oneTypo: TYPO_COST,
   twoTypos: 8,
-  extraLeadingStopWord: 2.5,
+  extraLeadingStopWord: 3.2,
   extraMinorWord: 4,
   extraTrailingMinorWord: 7.5,
   extraWord: 10,
