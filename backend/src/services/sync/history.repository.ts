@@ -13,12 +13,15 @@ function toCursor(row: HeadRow): Cursor {
   return { changeNumber: Number(row.change_number), commitId: row.commit_id };
 }
 
+// A named statement is prepared once per connection. These run in most sync calls.
+
 /** The cursor of the account's latest change. */
 export async function readHead(pool: Pool, userId: string): Promise<Cursor> {
-  const { rows } = await pool.query<HeadRow>(
-    'SELECT change_number, commit_id FROM sync_counters WHERE user_id = $1',
-    [userId],
-  );
+  const { rows } = await pool.query<HeadRow>({
+    name: 'read-head',
+    text: 'SELECT change_number, commit_id FROM sync_counters WHERE user_id = $1',
+    values: [userId],
+  });
   return rows[0] ? toCursor(rows[0]) : INITIAL_CURSOR;
 }
 
@@ -28,13 +31,14 @@ export async function lockHead(
   userId: string,
 ): Promise<Cursor | null> {
   // Account deletion locks the user before the counter. The same order prevents a deadlock.
-  const { rows } = await client.query<HeadRow>(
-    `INSERT INTO sync_counters (user_id)
+  const { rows } = await client.query<HeadRow>({
+    name: 'lock-head',
+    text: `INSERT INTO sync_counters (user_id)
      SELECT id FROM users WHERE id = $1 FOR KEY SHARE
      ON CONFLICT (user_id) DO UPDATE SET change_number = sync_counters.change_number
      RETURNING change_number, commit_id`,
-    [userId],
-  );
+    values: [userId],
+  });
   return rows[0] ? toCursor(rows[0]) : null;
 }
 
@@ -44,13 +48,14 @@ export async function advanceHead(
   changeNumber: number,
 ): Promise<Cursor> {
   const commitId = randomUUID();
-  await client.query(
-    `WITH new_commit AS (
+  await client.query({
+    name: 'advance-head',
+    text: `WITH new_commit AS (
        INSERT INTO sync_commits (user_id, change_number, id) VALUES ($1, $2, $3)
      )
      UPDATE sync_counters SET change_number = $2, commit_id = $3 WHERE user_id = $1`,
-    [userId, changeNumber, commitId],
-  );
+    values: [userId, changeNumber, commitId],
+  });
   return { changeNumber, commitId };
 }
 

@@ -94,11 +94,11 @@ export async function writeRecords(
   for (const collection of TABLE_NAMES) {
     const records = [changes[collection] ?? []].flat();
     if (records.length > 0) {
-      await client.query(buildUpsertSql(collection), [
-        userId,
-        JSON.stringify(records),
-        lastChangeNumber,
-      ]);
+      await client.query({
+        name: `upsert-${collection}`,
+        text: buildUpsertSql(collection),
+        values: [userId, JSON.stringify(records), lastChangeNumber],
+      });
       lastChangeNumber += records.length;
     }
   }
