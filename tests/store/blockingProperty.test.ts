@@ -117,18 +117,18 @@ const stepsArbitrary = fc.array(
   { maxLength: 50, size: 'max' },
 );
 
-/** Runs `steps`, and calls `checkIdleState` after each one that leaves no service call pending. */
+/** Runs `steps`, and calls `checkIdleState` after each one that leaves at most backend calls pending. */
 async function runSteps(phone: TestPhone, steps, checkIdleState = () => {}) {
-  const pendingCalls: (() => void)[] = [];
+  const pendingCalls: { method: string; resolve: () => void }[] = [];
 
   async function completeCall(index: number) {
-    pendingCalls.splice(index % pendingCalls.length, 1)[0]?.();
+    pendingCalls.splice(index % pendingCalls.length, 1)[0]?.resolve();
     await waitUntilIdle();
   }
 
   async function completeAllCalls() {
     phone.interceptCall = () => {};
-    pendingCalls.splice(0).forEach(resolve => resolve());
+    pendingCalls.splice(0).forEach(({ resolve }) => resolve());
     await waitUntilIdle();
   }
 
@@ -143,8 +143,8 @@ async function runSteps(phone: TestPhone, steps, checkIdleState = () => {}) {
         ignoreWriteError,
       );
     } else {
-      phone.interceptCall = () =>
-        new Promise<void>(resolve => pendingCalls.push(resolve));
+      phone.interceptCall = ({ method }) =>
+        new Promise<void>(resolve => pendingCalls.push({ method, resolve }));
       void Promise.resolve(CONCURRENT_ACTIONS[action](phone)).catch(
         ignoreWriteError,
       );
@@ -153,7 +153,7 @@ async function runSteps(phone: TestPhone, steps, checkIdleState = () => {}) {
         await completeCall(index);
       }
     }
-    if (pendingCalls.length === 0) {
+    if (pendingCalls.every(({ method }) => method in phone.backend)) {
       checkIdleState();
     }
   }
