@@ -4,12 +4,10 @@ import { createElement } from 'react';
 import { App } from './src/App';
 import { readBuildConfig } from './src/infrastructure/buildConfig';
 import { createDeviceServices } from './src/infrastructure/createDeviceServices';
-import { reloadOnTimeZoneChange } from './src/infrastructure/timeZoneReload';
 
 // `App` hides the splash screen once the stored data and the fonts have loaded.
 void preventAutoHideAsync();
 
 const services = createDeviceServices(readBuildConfig());
-reloadOnTimeZoneChange(services.clock);
 
 registerRootComponent(() => createElement(App, { services }));

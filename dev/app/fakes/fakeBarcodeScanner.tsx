@@ -44,7 +44,7 @@ export function createFakeBarcodeScanner(device: FakeDevice): BarcodeScanner {
       device.setState({ cameraPermission });
       return cameraPermission === 'approved';
     },
-    hasPermission: () => device.getState().cameraPermission === 'approved',
+
     openSettings: async () => device.setState({ cameraPermission: 'approved' }),
     CameraView: FakeCameraView,
   };

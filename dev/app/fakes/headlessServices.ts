@@ -69,6 +69,7 @@ export function createHeadlessServices({
     identityProvider: createFakeIdentityProvider(device, issueIdentityToken),
     networkMonitor: createFakeNetworkMonitor(device),
     notificationScheduler: createFakeNotificationScheduler(device),
+    async reloadIfTimeZoneChanged() {},
     createId,
     openKeyValueStore: name =>
       addStorageFaults(openKeyValueStore(name), device),

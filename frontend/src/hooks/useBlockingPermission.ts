@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { PermissionStatus } from '../services/device/common';
 import { requestBlockingPermission } from '../store/blocking';
 import { showActionError } from './useAction';
 import { useApp } from './useApp';
@@ -17,8 +18,12 @@ export function useBlockingPermission(): BlockingPermission {
   const runOnReturn = useOnReturn();
   const { appBlocker } = app.services;
 
+  function getPermission(): PermissionStatus | undefined {
+    return app.store.getState().blockerStatus?.permission;
+  }
+
   function isApproved(): boolean {
-    return app.store.getState().blockerStatus?.permission === 'approved';
+    return getPermission() === 'approved';
   }
 
   function needsDisclosure(): boolean {
@@ -42,9 +47,12 @@ export function useBlockingPermission(): BlockingPermission {
     }
   }
 
+  /** iOS lists the app under Screen Time only after it has asked once. */
   function openSettings(): void {
     if (needsDisclosure()) {
       navigation.navigate('BlockingDisclosure');
+    } else if (getPermission() === 'notDetermined') {
+      requestBlockingPermission(app).catch(showActionError);
     } else {
       appBlocker.openSettings().catch(showActionError);
     }

@@ -3,8 +3,10 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../components/ConfirmSheet';
+import { registerUnsavedForm } from '../store/lifecycle';
+import { useApp } from './useApp';
 
 interface DiscardPrompt {
   /** Render this in the screen. */
@@ -15,12 +17,17 @@ interface DiscardPrompt {
 
 /** Asks before a back gesture or button throws away what the user typed. */
 export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
+  const app = useApp();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
   const isLeavingAllowed = useRef(false);
 
+  useEffect(
+    () => (hasChanges ? registerUnsavedForm(app) : undefined),
+    [app, hasChanges],
+  );
   usePreventRemove(hasChanges, ({ data }) =>
     isLeavingAllowed.current
       ? navigation.dispatch(data.action)

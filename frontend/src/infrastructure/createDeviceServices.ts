@@ -20,6 +20,7 @@ import { barcodeScanner } from './scanner/barcodeScanner';
 import { createStoreBilling } from './storeBilling';
 import { systemClock } from './systemClock';
 import { TimePicker } from './TimePicker';
+import { createTimeZoneReloader } from './timeZoneReload';
 
 export function createDeviceServices(config: BuildConfig): AppServices {
   const isIos = Platform.OS === 'ios';
@@ -40,6 +41,7 @@ export function createDeviceServices(config: BuildConfig): AppServices {
     notificationScheduler: createNotificationScheduler(
       createAsyncStorage('permissions'),
     ),
+    reloadIfTimeZoneChanged: createTimeZoneReloader(systemClock),
     createId: randomUUID,
     openKeyValueStore: createAsyncStorage,
     AppPicker: isIos ? IosAppPicker : AndroidAppPicker,

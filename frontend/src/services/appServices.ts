@@ -26,6 +26,8 @@ export interface AppServices {
   identityProvider: IdentityProvider;
   networkMonitor: NetworkMonitor;
   notificationScheduler: NotificationScheduler;
+  /** Restarts the JavaScript runtime, whose `Date` keeps the time zone that it started in. */
+  reloadIfTimeZoneChanged: () => Promise<void>;
   /** Returns a random UUID. */
   createId: () => string;
   openKeyValueStore: (name: string) => KeyValueStore;

@@ -29,6 +29,7 @@ export interface AppState extends DeviceValues, ProfileState {
   today: LocalDate;
   isOnline: boolean;
   currentScreen: ScreenName;
+  unsavedFormCount: number;
   /** Null until the device has answered. */
   blockerStatus: BlockerStatus | null;
   notificationStatus: NotificationStatus | null;
@@ -53,6 +54,7 @@ export function createInitialState(now: Date): AppState {
     today: getLocalDate(now),
     isOnline: true,
     currentScreen: 'Welcome',
+    unsavedFormCount: 0,
     blockerStatus: null,
     notificationStatus: null,
     syncActivity: 'idle',

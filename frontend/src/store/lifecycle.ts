@@ -45,12 +45,28 @@ export async function pollClock(app: AppContext): Promise<void> {
   await advanceSession(app, 'tick');
 }
 
+/** Counts a form as unsaved until the returned function is called. */
+export function registerUnsavedForm({ store }: AppContext): Unsubscribe {
+  store.setState(state => ({ unsavedFormCount: state.unsavedFormCount + 1 }));
+  return () =>
+    store.setState(state => ({ unsavedFormCount: state.unsavedFormCount - 1 }));
+}
+
+/** A reload would discard text that exists in memory only, so it then waits for a later foreground. */
+async function applyTimeZoneChange(app: AppContext): Promise<void> {
+  const { unsavedFormCount, hasUnsavedSession } = app.store.getState();
+  if (unsavedFormCount === 0 && !hasUnsavedSession) {
+    await app.services.reloadIfTimeZoneChanged();
+  }
+}
+
 /**
  * Catches up with whatever changed in the background: time, permissions, the account and the subscription.
  * Then polls the clock until the returned function is called.
  */
 export function enterForeground(app: AppContext): Unsubscribe {
   void Promise.allSettled([
+    applyTimeZoneChange(app),
     pollClock(app),
     reconcileBlocking(app),
     reconcileReminders(app),

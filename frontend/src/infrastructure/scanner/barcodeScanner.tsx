@@ -22,16 +22,11 @@ function CameraView(props: CameraViewProps): ReactElement {
   );
 }
 
-function hasPermission(): boolean {
-  return VisionCamera.cameraPermissionStatus === 'authorized';
-}
-
 export const barcodeScanner: BarcodeScanner = {
-  hasPermission,
   async requestPermission() {
     return VisionCamera.cameraPermissionStatus === 'not-determined'
       ? VisionCamera.requestCameraPermission()
-      : hasPermission();
+      : VisionCamera.cameraPermissionStatus === 'authorized';
   },
   openSettings: () => Linking.openSettings(),
   CameraView,

@@ -8,7 +8,6 @@ export interface CameraViewProps {
 }
 
 export interface BarcodeScanner {
-  hasPermission(): boolean;
   /** Prompts only if the user has not answered yet. */
   requestPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
