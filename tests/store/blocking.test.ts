@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  requestBlockingPermission,
   saveSelection,
   selectBlockingState,
 } from '../../frontend/src/store/blocking';
@@ -117,6 +118,14 @@ test('a selection over the limit is refused and the previous one kept', async ()
     'tooLarge',
   );
   assert.equal(phone.state.blockedSelection.appCount, 50);
+});
+
+test('a first Screen Time approval discards a selection from another phone', async () => {
+  const phone = await launchWithBook();
+  phone.app.services.appBlocker.mechanism = 'screenTime';
+  phone.device.setState({ blockingPermission: 'notDetermined' });
+  await requestBlockingPermission(phone.app);
+  assert.equal(phone.state.blockedSelection, null);
 });
 
 for (const purpose of ['block', 'allow'] as const) {

@@ -62,16 +62,13 @@ async function applyBlock(app: AppContext): Promise<void> {
   }
 }
 
-/** Revoking Screen Time access voids the saved tokens: they would look selected and block nothing. */
-async function discardRevokedSelection(
-  app: AppContext,
-  status: BlockerStatus,
-): Promise<void> {
-  const isRevoked =
-    app.services.appBlocker.mechanism === 'screenTime' &&
-    status.permission === 'denied';
+/** Without Screen Time access the saved tokens are void: they would look selected and block nothing. */
+async function discardVoidSelections(app: AppContext): Promise<void> {
   const { blockedSelection, allowedSelection } = app.store.getState();
-  if (isRevoked && (blockedSelection || allowedSelection)) {
+  if (
+    app.services.appBlocker.mechanism === 'screenTime' &&
+    (blockedSelection || allowedSelection)
+  ) {
     await writeDeviceValues(app, {
       blockedSelection: null,
       allowedSelection: null,
@@ -90,7 +87,10 @@ export function reconcileBlocking(app: AppContext): Promise<void> {
       .getStatus()
       .catch(() => UNAVAILABLE_STATUS);
     app.store.setState({ blockerStatus });
-    await discardRevokedSelection(app, blockerStatus).catch(() => {});
+    // Not on `notDetermined`, which iOS reports briefly at launch even when access is approved.
+    if (blockerStatus.permission === 'denied') {
+      await discardVoidSelections(app).catch(() => {});
+    }
   });
 }
 
@@ -103,7 +103,12 @@ export function resetBlocking(app: AppContext): Promise<void> {
 export async function requestBlockingPermission(
   app: AppContext,
 ): Promise<void> {
-  await app.services.appBlocker.requestPermission();
+  const { appBlocker } = app.services;
+  // A phone restored from a backup has the old phone's selection and no permission.
+  if ((await appBlocker.getStatus()).permission !== 'approved') {
+    await discardVoidSelections(app);
+  }
+  await appBlocker.requestPermission();
   await reconcileBlocking(app);
 }
 
