@@ -62,6 +62,10 @@ export function parseTotalPages(text: string): number | null {
     : null;
 }
 
+export function parseAuthors(text: string): string[] {
+  return text.split(AUTHOR_SEPARATOR).map(collapseWhitespace).filter(Boolean);
+}
+
 function getAuthorsError(authors: string[]): string | undefined {
   const isValid =
     authors.length <= MAX_AUTHOR_COUNT &&
@@ -92,10 +96,7 @@ export function parseBookForm(form: BookForm): {
   errors: BookFormErrors;
 } {
   const title = collapseWhitespace(form.title);
-  const authors = form.authors
-    .split(AUTHOR_SEPARATOR)
-    .map(collapseWhitespace)
-    .filter(Boolean);
+  const authors = parseAuthors(form.authors);
   const category = collapseWhitespace(form.category);
   const totalPages = parseTotalPages(form.totalPages);
   const { text: progressText, unit } = form.progressInput;

@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,6 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { PreferencesProvider } from './components/PreferencesProvider';
 import { ToastHost } from './components/Toast';
 import { AppReactContext, useAppState } from './hooks/useApp';
@@ -17,6 +17,8 @@ import { LoadFailureScreen } from './screens/recovery/LoadFailureScreen';
 import type { AppServices } from './services/appServices';
 import { createAppContext } from './store/appContext';
 import { FONT_FILES } from './theme/typography';
+
+import * as SplashScreen from 'expo-splash-screen';
 
 interface AppProps {
   services: AppServices;
@@ -47,11 +49,13 @@ function AppContent({
   }
   return (
     <PreferencesProvider>
-      {loadStatus === 'failed' ? (
-        <LoadFailureScreen />
-      ) : (
-        <CrashBoundary Content={AppNavigator} />
-      )}
+      <DoubleTapGuard>
+        {loadStatus === 'failed' ? (
+          <LoadFailureScreen />
+        ) : (
+          <CrashBoundary Content={AppNavigator} />
+        )}
+      </DoubleTapGuard>
       {children}
       <ToastHost />
     </PreferencesProvider>

@@ -1,3 +1,4 @@
+import { clampNumber } from '@reading-focus/domain/numbers';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -20,16 +21,25 @@ interface BookCoverProps {
 
 function chooseCoverColor(title: string): string | undefined {
   const hash = Array.from(title).reduce(
-    (sum, character, index) => sum + character.charCodeAt(0) * (index + 1),
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 997,
     0,
   );
   return COVER_COLORS[hash % COVER_COLORS.length];
+}
+
+/** In hundredths of the cover's width, and small enough to keep a long word on one line. */
+function getTitleSize(title: string): number {
+  const longestWordLength = Math.max(
+    ...title.split(' ').map(word => word.length),
+  );
+  return clampNumber(130 / longestWordLength, 9, 14);
 }
 
 /** A drawn cover. The cover image, if there is one and it loads, lies on top of it. */
 export function BookCover({ book, width }: BookCoverProps): ReactElement {
   // Every dimension is a share of the width, so that the cover looks the same at each size.
   const unit = width / 100;
+  const titleSize = getTitleSize(book.title) * unit;
   return (
     <View
       aria-hidden
@@ -53,7 +63,10 @@ export function BookCover({ book, width }: BookCoverProps): ReactElement {
         <Text
           allowFontScaling={false}
           numberOfLines={5}
-          style={[styles.title, { fontSize: 14 * unit, lineHeight: 16 * unit }]}
+          style={[
+            styles.title,
+            { fontSize: titleSize, lineHeight: 1.15 * titleSize },
+          ]}
         >
           {book.title}
         </Text>

@@ -43,6 +43,7 @@ export function Button({
     <HapticPressable
       aria-label={label}
       aria-busy={isLoading}
+      ignoresDoubleTap
       disabled={disabled}
       hapticEffect={isFilled ? 'impact' : 'selection'}
       onPress={onPress}

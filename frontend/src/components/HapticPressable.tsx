@@ -2,11 +2,13 @@ import { createContext, use, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import type { HapticEffect } from '../services/device/haptics';
+import { DoubleTapGuardContext } from './DoubleTapGuard';
 
 /** Plays an effect, unless the user has turned haptics off. */
 export const HapticsContext = createContext<(effect: HapticEffect) => void>(
@@ -19,6 +21,7 @@ interface HapticPressableProps extends Omit<
 > {
   onPress: () => void;
   hapticEffect?: HapticEffect;
+  ignoresDoubleTap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,12 +29,17 @@ interface HapticPressableProps extends Omit<
 export function HapticPressable({
   onPress,
   hapticEffect = 'selection',
+  ignoresDoubleTap,
   style,
   ...props
 }: HapticPressableProps): ReactElement {
   const playHaptic = use(HapticsContext);
+  const guardPoint = use(DoubleTapGuardContext);
 
-  function handlePress(): void {
+  function handlePress(event: GestureResponderEvent): void {
+    if (ignoresDoubleTap) {
+      guardPoint(event);
+    }
     playHaptic(hapticEffect);
     onPress();
   }

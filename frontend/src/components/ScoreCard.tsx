@@ -35,7 +35,13 @@ function ScoreRing({
   );
 }
 
-export function ScoreCard({ score }: { score: Score }): ReactElement {
+export function ScoreCard({
+  score,
+  footnote,
+}: {
+  score: Score;
+  footnote?: string;
+}): ReactElement {
   return (
     <Card aria-live="polite">
       <Row justify="space-evenly" gap="lg" wrap>
@@ -46,6 +52,7 @@ export function ScoreCard({ score }: { score: Score }): ReactElement {
       {shouldSuggestRereading(score) && (
         <Banner icon={RotateCcw} title="Consider re-reading" />
       )}
+      {footnote ? <Caption>{footnote}</Caption> : null}
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function ScreenHeader({
       />
       <Column fill>
         {title ? (
-          <Text variant="title" role="heading" align="center" numberOfLines={1}>
+          <Text variant="title" role="heading" align="center" numberOfLines={2}>
             {title}
           </Text>
         ) : null}

@@ -6,28 +6,36 @@ import { HapticPressable } from './HapticPressable';
 import type { ChoiceProps } from './Pill';
 import { Text } from './Text';
 
+/** Switches between views or, with `isFormField`, sets a value. */
 export function SegmentedControl<T>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<T>): ReactElement {
+  isFormField,
+}: ChoiceProps<T> & { isFormField?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Row role="tablist" aria-label={label} wrap style={styles.track}>
+    <Row
+      role={isFormField ? 'radiogroup' : 'tablist'}
+      aria-label={label}
+      wrap
+      style={styles.track}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
           <HapticPressable
             key={option.label}
-            role="tab"
-            aria-selected={isSelected}
+            {...(isFormField
+              ? { role: 'radio', 'aria-checked': isSelected }
+              : { role: 'tab', 'aria-selected': isSelected })}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             <Text
               variant="label"
-              color={isSelected ? 'text' : 'textSecondary'}
+              color={isSelected ? 'primary' : 'textSecondary'}
               style={styles.label}
             >
               {option.label}
@@ -55,6 +63,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 3,
     borderColor: colors.surfaceMuted,
   },
-  selectedSegment: { backgroundColor: colors.background },
+  selectedSegment: { backgroundColor: colors.onPrimary },
   label: { fontSize: 13 },
 }));

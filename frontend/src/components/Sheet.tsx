@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/themeContext';
+import { DOUBLE_TAP_MS } from './DoubleTapGuard';
 import { Text } from './Text';
 
 const ANIMATION_MS = 220;
@@ -31,6 +32,13 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   // react-native-modal replaces a duration of 0 with its default.
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  // The tap that opened the sheet may be the first half of a double tap.
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   const content = (
     <View style={[styles.content, hasList && styles.shrinkable]}>
       <Text
@@ -71,6 +79,9 @@ export function Sheet({
             >
               {content}
             </ScrollView>
+          )}
+          {!acceptsTouches && (
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
           )}
         </View>
       </KeyboardAvoidingView>

@@ -24,7 +24,7 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
           aria-label={`${label}: ${value}`}
           style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
         >
-          <Text variant="headlineSmall" align="center">
+          <Text variant="headlineSmall" align="center" style={styles.value}>
             {value}
           </Text>
           <Caption align="center">{label}</Caption>
@@ -35,5 +35,11 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, paddingHorizontal: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  value: { fontSize: 20 },
 });

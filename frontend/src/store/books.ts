@@ -2,7 +2,6 @@ import type { BookDetails } from '@reading-focus/domain/bookForm';
 import {
   createBook,
   editBook,
-  findSameBook,
   getUnarchivedStatus,
   markBookOpened,
 } from '@reading-focus/domain/books';
@@ -47,30 +46,18 @@ export function selectIsBookInSession(
   return state.openSession?.bookId === bookId;
 }
 
-/**
- * Resolves with the id of the new book, or with null when the free limit is reached.
- * Concurrent calls for the same book add it once.
- */
+/** Resolves with the id of the new book, or with null when the free limit is reached. */
 export async function addBook(
   app: AppContext,
   details: BookDetails,
   source: Pick<Book, 'isbn' | 'coverUrl'>,
 ): Promise<string | null> {
   const { createId } = app.services;
-  const earlierBooks = app.store.getState().library.books;
-
-  function findAddedBook({ library }: AppState): Book | undefined {
-    return findSameBook(
-      [...library.books.values()].filter(book => !earlierBooks.has(book.id)),
-      { ...details.fields, ...source },
-    );
-  }
-
+  const id = createId();
   const isAdded = await writeProfile(app, (state, now) => {
-    if (findAddedBook(state) || !selectCanAddBook(state)) {
+    if (!selectCanAddBook(state)) {
       return null;
     }
-    const id = createId();
     const { chapters } = reviseChapters(
       { bookId: id, chapters: [], titles: details.chapterTitles, createId },
       now,
@@ -82,10 +69,11 @@ export async function addBook(
       },
     };
   });
-  if (isAdded) {
-    trackEvent(app, 'book_added');
+  if (!isAdded) {
+    return null;
   }
-  return findAddedBook(app.store.getState())?.id ?? null;
+  trackEvent(app, 'book_added');
+  return id;
 }
 
 /** Saves the parts that the user changed since `original`, so that a sync during the edit is not undone. */

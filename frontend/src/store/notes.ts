@@ -1,4 +1,3 @@
-import { hasEqualContent } from '@reading-focus/domain/changeEntries';
 import { createNote, getDisplayText } from '@reading-focus/domain/notes';
 import { noteTextSchema, type Note } from '@reading-focus/domain/records';
 import { recordReview, type ReviewAnswer } from '@reading-focus/domain/review';
@@ -16,28 +15,19 @@ export type NoteFields = Pick<
 /**
  * Creates a note, or edits `original`: the note as it was when the editor opened. If a sync has since
  * deleted that note or changed its text, the edit becomes a second note, so that neither text is lost.
- * Concurrent calls with equal `fields` save once. Resolves with false when the book has been deleted.
+ * Resolves with false when the book has been deleted.
  */
 export function saveNote(
   app: AppContext,
   fields: NoteFields,
   original?: Note,
 ): Promise<boolean> {
-  const earlierNotes = app.store.getState().library.notes;
   return writeProfile(app, (state, now) => {
     const { books, notes } = state.library;
     if (!books.has(fields.bookId)) {
       return null;
     }
     const validFields = { ...fields, text: noteTextSchema.parse(fields.text) };
-    const isAlreadySaved = selectBookNotes(state, fields.bookId).some(
-      note =>
-        note !== earlierNotes.get(note.id) &&
-        hasEqualContent(validFields, note),
-    );
-    if (isAlreadySaved) {
-      return {};
-    }
     const storedNote = original && notes.get(original.id);
     const note =
       storedNote && storedNote.text === original.text

@@ -26,7 +26,7 @@ export function BlockingDisclosureScreen({
   });
   return (
     <ScrollScreen
-      header={<ScreenHeader title="Permission to lock apps" />}
+      header={<ScreenHeader title="Allow app locking" />}
       footer={
         <>
           <Button

@@ -22,7 +22,7 @@ interface HeatmapProps {
 }
 
 function formatMonthRange(firstDate: LocalDate, lastDate: LocalDate): string {
-  return `${moment(firstDate).format('MMM')} – ${moment(lastDate).format('MMM YYYY')}`;
+  return `${moment(firstDate).format('MMM YYYY')} – ${moment(lastDate).format('MMM YYYY')}`;
 }
 
 /** Scrolls back from this week to the first session. Screen readers skip the grid and use `DayStepper`. */

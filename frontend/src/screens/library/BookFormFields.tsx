@@ -2,8 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Column, Row } from '../../components/Flex';
-import { PillChoice } from '../../components/Pill';
 import { ProgressUnitChoice } from '../../components/ProgressField';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { listOptions } from '../../utils/options';
@@ -46,11 +46,12 @@ export function BookFormFields({
         autoCapitalize="words"
         {...bindField('authors')}
       />
-      <Column>
+      <Column gap="xs">
         <Text variant="label" aria-hidden>
           Format
         </Text>
-        <PillChoice
+        <SegmentedControl
+          isFormField
           label="Format"
           options={FORMAT_OPTIONS}
           value={values.format}

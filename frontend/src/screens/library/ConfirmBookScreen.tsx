@@ -1,5 +1,5 @@
 import type { CatalogBook } from '@reading-focus/domain/api/books';
-import type { BookForm } from '@reading-focus/domain/bookForm';
+import { parseAuthors, type BookForm } from '@reading-focus/domain/bookForm';
 import { findSameBook } from '@reading-focus/domain/books';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useMemo, type ReactElement } from 'react';
@@ -50,7 +50,7 @@ export function ConfirmBookScreen({
     () =>
       findSameBook(books.values(), {
         title,
-        authors: authors.split(/[,;]/),
+        authors: parseAuthors(authors),
         isbn,
       }),
     [books, title, authors, isbn],

@@ -130,6 +130,7 @@ export function NoteEditorScreen({
       {fields.kind !== 'session' && (
         <>
           <SegmentedControl
+            isFormField
             label="Kind of note"
             options={KIND_OPTIONS}
             value={fields.kind}

@@ -23,6 +23,8 @@ import { selectDueTakeaways } from '../../store/selectors';
 import { spacing } from '../../theme/layout';
 import { selectNoteChapterTitle } from './NoteRow';
 
+const MAX_HEADLINE_LENGTH = 160;
+
 function RecallCard({
   takeaway,
   dueCount,
@@ -36,6 +38,7 @@ function RecallCard({
     selectNoteChapterTitle(state, takeaway),
   );
   const [isRevealed, setIsRevealed] = useState(false);
+  const text = isRevealed ? getDisplayText(takeaway) : getRecallCue(takeaway);
   const answering = useAction((answer: ReviewAnswer) =>
     answerReview(app, takeaway.id, answer),
   );
@@ -75,8 +78,11 @@ function RecallCard({
         <SectionLabel>
           {isRevealed ? 'Your takeaway' : 'How does it go on?'}
         </SectionLabel>
-        <Text variant="headlineSmall" aria-live="polite">
-          {isRevealed ? getDisplayText(takeaway) : getRecallCue(takeaway)}
+        <Text
+          variant={text.length > MAX_HEADLINE_LENGTH ? 'body' : 'headlineSmall'}
+          aria-live="polite"
+        >
+          {text}
         </Text>
       </Card>
       {isRevealed ? (

@@ -103,7 +103,15 @@ export function PaywallScreen({
   return (
     <ScrollScreen
       header={<ScreenHeader backIcon={X} />}
-      footer={isPremium ? <ManageSubscriptionButton /> : <PurchaseActions />}
+      footer={
+        isPremium ? (
+          <ManageSubscriptionButton />
+        ) : (
+          <PurchaseActions
+            alternative={reason === 'bookLimit' && <ArchiveInsteadButton />}
+          />
+        )
+      }
     >
       {isPremium ? (
         <PremiumPitch
@@ -113,7 +121,7 @@ export function PaywallScreen({
       ) : (
         <PremiumPitch title="Reading Focus Premium" description={description} />
       )}
-      {reason === 'bookLimit' && <ArchiveInsteadButton />}
+
       <Column>
         <Caption align="center">
           Charged to your store account. It renews automatically unless you

@@ -1,7 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
@@ -36,7 +42,7 @@ const NOTICES = {
 } as const;
 
 /** "$3.99 a month", "$9.99 every 3 months". */
-export function formatOffer({
+function formatOffer({
   localizedPrice,
   billingPeriod,
 }: SubscriptionOffer): string {
@@ -63,8 +69,12 @@ function useOffer(): {
   return { offer, loadOffer };
 }
 
-/** Buy and restore, with the store's price and the outcome of the last attempt. */
-export function PurchaseActions(): ReactElement {
+/** Buy and restore, with the store's price and the outcome of the last attempt. `alternative` is a free way to go on. */
+export function PurchaseActions({
+  alternative,
+}: {
+  alternative: ReactNode;
+}): ReactElement {
   const app = useApp();
   const { offer, loadOffer } = useOffer();
   const [notice, setNotice] = useState<keyof typeof NOTICES | null>(null);
@@ -101,6 +111,7 @@ export function PurchaseActions(): ReactElement {
           onPress={purchase.run}
         />
       )}
+      {alternative}
       <Button
         variant="quiet"
         label="Restore purchase"

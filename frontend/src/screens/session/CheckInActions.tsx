@@ -2,7 +2,7 @@ import { checkInNoteSchema } from '@reading-focus/domain/api/ai';
 import {
   buildScoreRequest,
   canSaveCheckIn,
-  countScoresLeft,
+  parseCheckInProgress,
 } from '@reading-focus/domain/checkIn';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -11,6 +11,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Flex';
 import { Sheet } from '../../components/Sheet';
+import { Caption } from '../../components/Text';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useCheckIn } from '../../hooks/useCheckIn';
@@ -36,6 +37,8 @@ export function CheckInActions({
   }
   const { draft, session } = checkIn;
   const isScoring = session.state === 'scoring';
+  const isNoteValid = checkInNoteSchema.safeParse(draft.note).success;
+  const canSave = canSaveCheckIn(checkIn);
 
   function requestScore(): void {
     Keyboard.dismiss();
@@ -49,15 +52,16 @@ export function CheckInActions({
 
   return (
     <>
+      {isNoteValid && parseCheckInProgress(checkIn).error && (
+        <Caption align="center">
+          Enter how far you read to get your score.
+        </Caption>
+      )}
       <Row gap="sm" align="stretch">
         <Button
           fill
-          variant="secondary"
-          label={
-            draft.lastScore
-              ? `Score again · ${countScoresLeft(draft)} left`
-              : 'Score'
-          }
+          variant={canSave ? 'secondary' : 'primary'}
+          label={draft.lastScore ? 'Rescore' : 'Score'}
           isLoading={isScoring}
           disabled={!isScoring && !buildScoreRequest(checkIn)}
           onPress={requestScore}
@@ -68,20 +72,20 @@ export function CheckInActions({
           icon={Sparkles}
           label="Improve summary"
           isLoading={rewrite.isPending}
-          disabled={!checkInNoteSchema.safeParse(draft.note).success}
+          disabled={!isNoteValid}
           onPress={requestRewrite}
         />
       </Row>
       <Button
         icon={LockOpen}
         label="Save"
-        disabled={!canSaveCheckIn(checkIn)}
+        disabled={!canSave}
         isLoading={saving.isPending}
         onPress={saving.run}
       />
       {hasSaveFailed && (
         <Sheet
-          title="Couldn't save your check-in"
+          title="Couldn't save"
           description="This phone's storage may be full. Your note is still here. Unlocking without saving discards it, and uses no emergency unlock."
           onClose={() => setHasSaveFailed(false)}
         >

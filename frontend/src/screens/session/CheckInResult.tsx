@@ -14,6 +14,7 @@ import { SummaryCard } from '../../components/SummaryCard';
 import { useApp } from '../../hooks/useApp';
 import { useCheckIn } from '../../hooks/useCheckIn';
 import { updateDraft } from '../../store/checkIn';
+import { formatCount } from '../../utils/format';
 
 function ScoringBanner({ checkIn }: { checkIn: CheckIn }): ReactElement | null {
   const { draft } = checkIn;
@@ -35,8 +36,8 @@ function ScoringBanner({ checkIn }: { checkIn: CheckIn }): ReactElement | null {
   if (isScoreStale(checkIn)) {
     const description =
       countScoresLeft(draft) > 0
-        ? 'Score again to save.'
-        : 'No scores are left, so saving keeps this one.';
+        ? 'Rescore it to save.'
+        : 'No rescores are left, so saving keeps this one.';
     return (
       <Banner
         icon={PencilLine}
@@ -59,7 +60,12 @@ export function CheckInResult(): ReactElement | null {
   const { summary, lastScore, sessionId } = checkIn.draft;
   return (
     <>
-      {lastScore && <ScoreCard score={lastScore.score} />}
+      {lastScore && (
+        <ScoreCard
+          score={lastScore.score}
+          footnote={`${formatCount(countScoresLeft(checkIn.draft), 'rescore')} left`}
+        />
+      )}
       {summary && (
         <SummaryCard
           summary={summary}

@@ -32,9 +32,6 @@ import { selectReadingDays, selectStreak } from '../../store/selectors';
 import { spacing } from '../../theme/layout';
 import { FinishBookBanner } from '../library/FinishBookBanner';
 
-/** Done appears where Save was, so it waits out the second half of a double tap. */
-const DOUBLE_TAP_MS = 400;
-
 function selectDayMessage(state: AppState, { localDate }: Session): string {
   const day = selectReadingDays(state).get(localDate);
   const remainingMin = day ? day.targetMin - day.minutes : 0;
@@ -88,15 +85,6 @@ function TakeawayButton({ note }: { note: Note }): ReactElement {
   );
 }
 
-function DoneButton({ onPress }: { onPress: () => void }): ReactElement {
-  const [isEnabled, setIsEnabled] = useState(false);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-  return <Button label="Done" disabled={!isEnabled} onPress={onPress} />;
-}
-
 export function SessionSummaryScreen({
   session,
   onLeave,
@@ -130,7 +118,7 @@ export function SessionSummaryScreen({
     return <interstitial.View onClose={onLeave} onUpgrade={openPaywall} />;
   }
   return (
-    <ScrollScreen footer={<DoneButton onPress={finishing.run} />}>
+    <ScrollScreen footer={<Button label="Done" onPress={finishing.run} />}>
       <StreakHeadline session={session} />
       <Column gap="sm">
         <StatTiles

@@ -13,7 +13,7 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <ScrollScreen header={<ScreenHeader title="What leaves your phone" />}>
+    <ScrollScreen header={<ScreenHeader title="Privacy" />}>
       <SettingsGroup title="Never sent">
         <ListRow
           icon={Lock}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { EMERGENCY_UNLOCKS_PER_MONTH } from '@reading-focus/domain/limits';
-import { getSettings } from '@reading-focus/domain/settings';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Crown from 'lucide-react-native/icons/crown';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -16,6 +15,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { showActionError, useAction } from '../../hooks/useAction';
 import { useApp, useAppState } from '../../hooks/useApp';
+import { selectAnalyticsOptIn } from '../../store/analytics';
 import type { DeviceValues } from '../../store/persistedValues';
 import {
   selectDailyTarget,
@@ -104,9 +104,7 @@ function DeviceGroup(): ReactElement {
 function PrivacyGroup(): ReactElement {
   const app = useApp();
   const navigation = useNavigation();
-  const analyticsOptIn = useAppState(
-    state => getSettings(state.library).analyticsOptIn,
-  );
+  const analyticsOptIn = useAppState(selectAnalyticsOptIn);
   const saving = useAction((isChecked: boolean) =>
     setAnalyticsOptIn(app, isChecked),
   );
