@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@invertase',
   'lucide-react-native',
   'standard-navigation',
+  'uuid',
 ];
 
 function createProject(platform) {
