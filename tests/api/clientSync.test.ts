@@ -150,6 +150,16 @@ test('an edit made during a push is pushed next, without a conflict copy', async
   assert.deepEqual(await listServerTexts(phone), ['typed meanwhile']);
 });
 
+test('an edit made during a push that is clamped creates no conflict copy', async () => {
+  const phone = await createSyncedPhone(api, records);
+  advanceClock(phone.device, YEAR_MIN);
+  await editNote(phone, note.id, 'pushed');
+  const resumeSync = await startPausedSync(phone);
+  await editNote(phone, note.id, 'typed meanwhile');
+  await resumeSync();
+  assert.deepEqual(await listServerTexts(phone), ['typed meanwhile']);
+});
+
 test('a lost response fails the sync and keeps the edit queued', async () => {
   const phone = await createSyncedPhone(api, records);
   await editNote(phone, note.id, 'edited');

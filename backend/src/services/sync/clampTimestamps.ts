@@ -14,11 +14,11 @@ import { findClampedTimes, saveClampedTimes } from './history.repository';
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 // Without `startedAt` and `endedAt`: they decide no merge, and clamping them would erase the session's minutes.
+// Without `baseUpdatedAt`: clamped, it could name a version that the editor never saw, and hide a conflict.
 const CLAMPED_FIELDS = [
   'updatedAt',
   'progressUpdatedAt',
   'lastOpenedAt',
-  'baseUpdatedAt',
   'createdAt',
   'completedAt',
   'deletedAt',
