@@ -18,21 +18,21 @@ function listColumns(collection: TableName): Column[] {
   );
 }
 
-/** Selects the records of the account `$1` as `ChangeEntry` rows. Further conditions may follow. */
+/** Selects the records of the account `$1` as `ChangeEntry` rows. Further conditions on `stored` may follow. */
 export function buildSelectSql(collection: TableName): string {
   const properties = listColumns(collection).map(({ name, field, type }) =>
     type === 'timestamptz'
-      ? `'${field}', to_char(${name} AT TIME ZONE 'UTC', '${TIMESTAMP_FORMAT}')`
-      : `'${field}', ${name}`,
+      ? `to_char(${name} AT TIME ZONE 'UTC', '${TIMESTAMP_FORMAT}') AS "${field}"`
+      : `${name} AS "${field}"`,
   );
   if (collection === 'notes') {
-    properties.push(`'baseUpdatedAt', NULL`);
+    properties.push('NULL AS "baseUpdatedAt"');
   }
   return `
     SELECT '${collection}' AS collection,
-           json_build_object(${properties.join(', ')}) AS record,
+           row_to_json(fields) AS record,
            change_number AS "changeNumber"
-    FROM ${RECORD_TABLES[collection].name}
+    FROM ${RECORD_TABLES[collection].name} AS stored, LATERAL (SELECT ${properties.join(', ')}) AS fields
     WHERE user_id = $1`;
 }
 

@@ -72,8 +72,10 @@ export async function findRelatedEntries(
   const values: unknown[] = [userId];
   for (const [collection, ids] of idsByCollection) {
     values.push([...ids]);
+    const idType = RECORD_TABLES[collection].fields.id;
+    // Given hundreds of literal ids, the planner scans the whole account instead of its primary key.
     selects.push(
-      `${buildSelectSql(collection)} AND id = ANY($${values.length})`,
+      `${buildSelectSql(collection)} AND stored.id = ANY(ARRAY(SELECT unnest($${values.length}::${idType}[])))`,
     );
   }
   const { rows } = await client.query<ChangeEntry>(
