@@ -76,7 +76,7 @@ describe('Open Library editions', () => {
     [{ pagination: '384, [2] p.' }, 384],
     [{ pagination: '3 p. l., 384 p., [8] p. of plates' }, 384],
     [{ pagination: 'p. cm.' }, null],
-    [{ pagination: '2 v.' }, null],
+    [{ pagination: '2 v. : 1 map' }, null],
     [{ number_of_pages: 9_780_451_524_935 }, null],
   ] as const) {
     it(`reads the page count of ${JSON.stringify(fields)} as ${expectedPageCount}`, async () => {

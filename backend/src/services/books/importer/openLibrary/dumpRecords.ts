@@ -15,6 +15,8 @@ const READER_ENTRY_FIELD_COUNT = 4;
 /** Undetermined, multiple and no linguistic content. */
 const UNSPECIFIC_LANGUAGES = new Set(['und', 'mul', 'zxx']);
 const MAX_ALIASES_PER_AUTHOR = 3;
+/** A number alone, or each number shortly before "p", "pp" or "pages". */
+const PAGE_NUMBERS = /^\d+$|\d+(?=.{0,40}(?<![a-z])(?:p|pp|pages)\b)/g;
 const LATIN_LETTER = /[a-z]/i;
 
 /** Returns the number in a key such as `/works/OL45804W`, or null if its type letter is not `typeLetter`. */
@@ -77,7 +79,7 @@ function parseLanguage(key: string | undefined): string | null {
 
 /** Reads "384" and "3 p. l., 384, [2] p." as 384. Returns NaN for "2 v." or "p. cm.". */
 function parsePagination(pagination: string): number {
-  const numbers = pagination.match(/^\d+$|\d+(?=.{0,40}(?:p|pp|pages)\b)/g);
+  const numbers = pagination.match(PAGE_NUMBERS);
   return numbers ? Math.max(...numbers.map(Number)) : NaN;
 }
 
