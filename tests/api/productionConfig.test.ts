@@ -57,6 +57,13 @@ test('a database password that needs percent-encoding is reported without its va
   );
 });
 
+test("the backend declares the domain's dependencies, which its bundle imports", () => {
+  const [backend, domain] = ['backend', 'domain'].map(
+    name => JSON.parse(readFileSync(`${name}/package.json`)).dependencies,
+  );
+  assert.deepEqual(backend, { ...backend, ...domain });
+});
+
 test('an empty variable takes its default', () => {
   assert.equal(loadConfig({ PORT: ' ' }).PORT, 3001);
 });

@@ -31,10 +31,11 @@ export async function lockHead(
   userId: string,
 ): Promise<Cursor | null> {
   // Account deletion locks the user before the counter. The same order prevents a deadlock.
+  // A shared lock would let overlapping pushes starve the deletion.
   const { rows } = await client.query<HeadRow>({
     name: 'lock-head',
     text: `INSERT INTO sync_counters (user_id)
-     SELECT id FROM users WHERE id = $1 FOR KEY SHARE
+     SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE
      ON CONFLICT (user_id) DO UPDATE SET change_number = sync_counters.change_number
      RETURNING change_number, commit_id`,
     values: [userId],
