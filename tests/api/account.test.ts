@@ -166,6 +166,24 @@ test('a deletion during a push erases the pushed records too', async context => 
   assert.deepEqual(await findRowsContaining(account.userId), []);
 });
 
+test('a push does not overtake a waiting deletion', async context => {
+  const account = await createSyncAccount(api);
+  const body = { changes: { notes: [buildNote()] } };
+  const lock = await lockTable(context, api.databaseUrl, 'sync_commits');
+  const earlierPush = account.sendBody(body);
+  await lock.waitForBlockedQuery();
+  const deletion = deleteAccount(account);
+  await lock.waitForBlockedQuery(2);
+  const laterPush = account.sendBody(body);
+  await lock.waitForBlockedQuery(3);
+  await lock.release();
+  const responses = await Promise.all([earlierPush, deletion, laterPush]);
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [200, 204, 401],
+  );
+});
+
 test("requests that carry another account's ids", async context => {
   const owner = await createPopulatedAccount();
   const { books, chapters, notes, sessions, reviews } =
@@ -230,4 +248,18 @@ test("requests that carry another account's ids", async context => {
       },
     );
   }
+});
+
+test("GET /account reports only its own account's Premium", async () => {
+  const accounts = [await createSyncAccount(api), await createSyncAccount(api)];
+  await buyPremium(accounts[0]);
+  const responses = await Promise.all(
+    accounts.map(({ accessToken }) =>
+      api.request('GET', '/account', { accessToken }),
+    ),
+  );
+  assert.deepEqual(
+    responses.map(({ body }) => body.isPremium),
+    [true, false],
+  );
 });

@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
-import { createRequire } from 'node:module';
 import { test } from 'node:test';
+import { ApiError } from '../../frontend/src/services/api/apiError';
 import { signIn } from '../../frontend/src/store/account';
 import { requestSummary } from '../../frontend/src/store/summary';
 import { launchWithBook, NOTE } from './support/scenarios';
-
-// tsx loads frontend/ as CommonJS. An `import` here would create a second class, which fails `instanceof` there.
-const { ApiError } = createRequire(import.meta.url)(
-  '../../frontend/src/services/api/apiError',
-);
 
 const REWRITE = { summary: `Sample rewrite: ${NOTE}` };
 const LIMIT_REACHED = { failure: 'limitReached' };

@@ -60,6 +60,7 @@ export function addNetworkFaults(
   return {
     ...backend,
     signIn: guardMethod(backend.signIn),
+    fetchUser: guardMethod(backend.fetchUser),
     deleteAccount: guardMethod(backend.deleteAccount),
     syncChanges: guardMethod(backend.syncChanges),
     linkGuestChanges: guardMethod(backend.linkGuestChanges),

@@ -36,7 +36,8 @@ const CATALOG: CatalogBook[] = [
   },
 ];
 
-const USER: Omit<User, 'authProvider'> = {
+const NEW_USER: User = {
+  authProvider: 'google',
   id: '00000000-0000-4000-8000-000000000001',
   displayName: 'Sample Reader',
   createdAt: '2026-01-01T00:00:00.000Z',
@@ -50,6 +51,7 @@ const USER: Omit<User, 'authProvider'> = {
 /** The API in memory, for tests without a server: one account, three books and fixed scores. */
 export function createMemoryBackend(): BackendClient {
   let library = EMPTY_LIBRARY;
+  let user = NEW_USER;
 
   /** Answers with the whole account, whatever the cursor. */
   async function syncChanges(
@@ -66,14 +68,19 @@ export function createMemoryBackend(): BackendClient {
   }
 
   return {
-    signIn: async authProvider => ({ ...USER, authProvider }),
+    signIn: async authProvider => ({ ...user, authProvider }),
+    fetchUser: async () => user,
     async signOut() {},
     async deleteAccount() {
+      user = NEW_USER;
       library = EMPTY_LIBRARY;
     },
     syncChanges,
     linkGuestChanges: syncChanges,
-    mirrorSubscription: async () => ({ isPremium: true }),
+    async mirrorSubscription() {
+      user = { ...user, isPremium: true };
+      return { isPremium: true };
+    },
     searchBooks: async query =>
       CATALOG.filter(book =>
         normalizeSearchText(book.title).includes(normalizeSearchText(query)),

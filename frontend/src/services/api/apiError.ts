@@ -19,5 +19,5 @@ export class ApiError extends Error {
 }
 
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
-  return error instanceof ApiError && error.code === code;
+  return error instanceof Error && 'code' in error && error.code === code;
 }

@@ -20,6 +20,8 @@ export interface BackendClient {
   signIn(provider: AuthProvider, request: SignInRequest): Promise<User>;
   /** Clears the credential store, and revokes the refresh token if the server can be reached. */
   signOut(): Promise<void>;
+  /** The account as the server has it now. */
+  fetchUser(userId: string): Promise<User>;
   deleteAccount(userId: string): Promise<void>;
   syncChanges(userId: string, request: SyncRequest): Promise<SyncResponse>;
   linkGuestChanges(userId: string, request: SyncRequest): Promise<SyncResponse>;

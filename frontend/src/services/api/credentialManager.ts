@@ -2,6 +2,7 @@ import {
   authResponseSchema,
   type AuthResponse,
 } from '@reading-focus/domain/api/auth';
+import { Mutex } from 'async-mutex';
 import type { Credentials, CredentialStore } from '../device/credentialStore';
 import { ApiError, hasErrorCode } from './apiError';
 import type { SendRequest } from './httpTransport';
@@ -31,15 +32,13 @@ export function createCredentialManager(
   sendRequest: SendRequest,
 ): CredentialManager {
   const pendingRefreshes = new Map<string, Promise<void>>();
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const storeMutex = new Mutex();
 
   /** Serializes store access, so that a sign-out cannot fall between a check and its write. */
   function withStoreLock<T>(operation: () => Promise<T>): Promise<T> {
-    const result = lastOperation.then(operation).catch(error => {
+    return storeMutex.runExclusive(operation).catch(error => {
       throw new ApiError('internal_error', `Credential store failed: ${error}`);
     });
-    lastOperation = result.catch(() => {});
-    return result;
   }
 
   async function isStored({ refreshToken }: Credentials): Promise<boolean> {

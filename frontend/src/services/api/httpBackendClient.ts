@@ -3,7 +3,7 @@ import {
   scoreResponseSchema,
   summaryResponseSchema,
 } from '@reading-focus/domain/api/ai';
-import { authResponseSchema } from '@reading-focus/domain/api/auth';
+import { authResponseSchema, userSchema } from '@reading-focus/domain/api/auth';
 import {
   isbnResponseSchema,
   searchResponseSchema,
@@ -123,6 +123,13 @@ export function createHttpBackendClient({
         }).catch(() => {});
       }
     },
+
+    fetchUser: userId =>
+      sendAsUser(userId, {
+        method: 'GET',
+        path: '/account',
+        responseSchema: userSchema,
+      }),
 
     deleteAccount: userId =>
       sendAsUser(userId, {
