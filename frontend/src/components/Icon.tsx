@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/themeContext';
@@ -24,7 +24,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: GlyphComponent,
   size = 20,
   color = 'text',
@@ -35,7 +35,7 @@ export function Icon({
       <GlyphComponent size={size} color={colors[color]} />
     </View>
   );
-}
+});
 
 interface IconBadgeProps {
   glyph: Glyph;

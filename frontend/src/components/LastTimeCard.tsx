@@ -1,7 +1,7 @@
 import { getDisplayText } from '@reading-focus/domain/notes';
 import { useState, type ReactElement } from 'react';
 import { useAppState } from '../hooks/useApp';
-import { selectBookNotes } from '../store/selectors';
+import { selectPreviousNote } from '../store/selectors';
 import { Card } from './Card';
 import { HapticPressable } from './HapticPressable';
 import { SectionLabel, Text } from './Text';
@@ -14,10 +14,10 @@ export function LastTimeCard({
 }: {
   bookId: string;
 }): ReactElement | null {
-  const notes = useAppState(state => selectBookNotes(state, bookId));
+  const note = useAppState(state => selectPreviousNote(state, bookId));
   const hasOpenSession = useAppState(state => state.openSession !== null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const note = notes.find(({ kind }) => kind === 'session') ?? notes[0];
+
   if (!note || hasOpenSession) {
     return null;
   }

@@ -5,6 +5,11 @@ import type { AppState } from '../store/appState';
 
 export const AppReactContext = createContext<AppContext | null>(null);
 
+/** The store that one screen renders from. Null outside the navigators. */
+export const ScreenStoreContext = createContext<AppContext['store'] | null>(
+  null,
+);
+
 /** The context to pass to store actions. */
 export function useApp(): AppContext {
   const app = use(AppReactContext);
@@ -16,5 +21,6 @@ export function useApp(): AppContext {
 
 /** Re-renders only when the result of `selector` changes. */
 export function useAppState<T>(selector: (state: AppState) => T): T {
-  return useStore(useApp().store, selector);
+  const { store } = useApp();
+  return useStore(use(ScreenStoreContext) ?? store, selector);
 }

@@ -91,7 +91,8 @@ export function AppNavigator({
       theme={theme}
       initialState={getInitialState(app.store.getState(), isSessionOnly)}
       onReady={trackCurrentRoute}
-      onStateChange={trackCurrentRoute}
+      // Deferred, so that the request does not delay the new screen's first frame.
+      onStateChange={() => setTimeout(trackCurrentRoute)}
     >
       <RootStack rootRouteName={rootRouteName} />
     </NavigationContainer>

@@ -20,6 +20,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ReadingTargetScreen } from '../screens/settings/ReadingTargetScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { RootParams } from './routes';
+import { renderScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -33,7 +34,10 @@ export function RootStack({
 }): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, animation }}
+    >
       {rootRouteName === 'Welcome' && (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}

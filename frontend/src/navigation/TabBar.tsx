@@ -15,6 +15,7 @@ import { radius, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/themeContext';
 import { createReadingAction } from './readingRoute';
 import type { TabParams } from './routes';
+import { useTabPreloading } from './useTabPreloading';
 
 export function TabBar({
   state,
@@ -24,6 +25,8 @@ export function TabBar({
   const app = useApp();
   const styles = useStyles();
   const hasOpenSession = useAppState(({ openSession }) => openSession !== null);
+
+  useTabPreloading(navigation);
 
   function renderTab(
     name: keyof TabParams,

@@ -5,6 +5,7 @@ import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import type { TabParams } from './routes';
+import { renderScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} />}
     >

@@ -1,5 +1,6 @@
 import type { ScreenName } from '@reading-focus/domain/api/events';
 import { EMPTY_LIBRARY, type Library } from '@reading-focus/domain/library';
+import type { Streak } from '@reading-focus/domain/streak';
 import { getLocalDate, type LocalDate } from '@reading-focus/domain/time';
 import type { BlockerStatus } from '../services/device/appBlocker';
 import type { NotificationStatus } from '../services/device/notificationScheduler';
@@ -25,7 +26,10 @@ export interface ProfileState extends RecordState, ProfileValues {
 }
 
 export interface AppState extends DeviceValues, ProfileState {
-  loadStatus: 'loading' | 'ready' | 'failed';
+  /** While `partial`, `library` holds only Home's records, and every write waits for the rest. */
+  loadStatus: 'loading' | 'partial' | 'ready' | 'failed';
+  /** Stands in for the sessions while `loadStatus` is `partial`. */
+  cachedTotals: { todayMinutes: number; streak: Streak } | null;
   today: LocalDate;
   isOnline: boolean;
   currentScreen: ScreenName;
@@ -51,6 +55,7 @@ export function createInitialState(now: Date): AppState {
     ...deviceValuesSchema.parse({}),
     ...EMPTY_PROFILE,
     loadStatus: 'loading',
+    cachedTotals: null,
     today: getLocalDate(now),
     isOnline: true,
     currentScreen: 'Welcome',

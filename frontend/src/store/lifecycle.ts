@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../services/device/common';
 import { readValues } from '../services/storage/storedValues';
 import type { AppContext } from './appContext';
 import { reconcileBlocking } from './blocking';
+import { readHomeState, watchHomeCache } from './homeCache';
 import { deviceValuesSchema } from './persistedValues';
 import { openDeviceStore } from './persistence';
 import { refreshPremium, watchAccountPremium } from './premium';
@@ -22,11 +23,19 @@ export async function loadApp(app: AppContext): Promise<void> {
         openDeviceStore(app),
         deviceValuesSchema,
       );
+      const homeState =
+        values.identity &&
+        values.isOnboarded &&
+        (await readHomeState(app, values.identity));
+      if (homeState) {
+        app.store.setState({ ...values, ...homeState, loadStatus: 'partial' });
+      }
       const profile = await readProfile(app, values.identity);
       app.store.setState({
         ...values,
         ...profile,
         unreadableKeys: [...unreadableKeys, ...profile.unreadableKeys],
+        cachedTotals: null,
         loadStatus: 'ready',
       });
     } catch {
@@ -89,6 +98,7 @@ export function startWatchers(app: AppContext): Unsubscribe {
     ),
     watchReminderInputs(app),
     watchAccountPremium(app),
+    watchHomeCache(app),
     startSyncScheduler(app),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());

@@ -31,11 +31,24 @@ export const deviceValuesSchema = z.object({
   lastAdSessionId: z.string().nullable().default(null),
 });
 
+/** Lets a launch show Home before the whole library is read. It may be a moment out of date. */
+const homeCacheSchema = z.object({
+  bookId: z.string(),
+  noteId: z.string().nullable(),
+  /** The day of `minutes` and of the streak's three fields. */
+  date: localDateSchema,
+  minutes: z.int(),
+  current: z.int(),
+  longest: z.int(),
+  lastQualifiedDate: localDateSchema.nullable(),
+});
+
 /** What belongs to one identity but never syncs. Each property is one key of that identity's store. */
 export const profileValuesSchema = z.object({
   /** A session joins the library, and so syncs, only once it is closed. */
   openSession: sessionSchema.nullable().default(null),
   checkInDraft: checkInDraftSchema.nullable().default(null),
+  homeCache: homeCacheSchema.nullable().default(null),
   syncCursor: z.string().nullable().default(null),
   /** Null until a sync has pulled the whole account. */
   lastSyncedAt: timestampSchema.nullable().default(null),
@@ -51,6 +64,7 @@ export const profileValuesSchema = z.object({
   isDeletionUnconfirmed: z.boolean().default(false),
 });
 
+export type HomeCache = z.infer<typeof homeCacheSchema>;
 export type Identity = z.infer<typeof identitySchema>;
 export type DeviceValues = z.infer<typeof deviceValuesSchema>;
 export type ProfileValues = z.infer<typeof profileValuesSchema>;

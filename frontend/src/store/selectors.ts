@@ -75,7 +75,10 @@ export function selectReadingDays(state: AppState): ReadingDays {
 }
 
 export function selectTodayMinutes(state: AppState): number {
-  return getDayMinutes(selectReadingDays(state), state.today);
+  return (
+    state.cachedTotals?.todayMinutes ??
+    getDayMinutes(selectReadingDays(state), state.today)
+  );
 }
 
 /** What is left of today's target, within the limits of a session. */
@@ -86,7 +89,10 @@ export function selectSuggestedMinutes(state: AppState): number {
 }
 
 export function selectStreak(state: AppState): Streak {
-  return memoized.getStreak(selectReadingDays(state), state.today);
+  return (
+    state.cachedTotals?.streak ??
+    memoized.getStreak(selectReadingDays(state), state.today)
+  );
 }
 
 export function selectEmergencyUnlocksLeft(state: AppState): number {
@@ -116,6 +122,15 @@ export function selectBookNotes(state: AppState, bookId: string): Note[] {
 /** Newest first. */
 export function selectBookSessions(state: AppState, bookId: string): Session[] {
   return memoized.listBookSessions(state.library.sessions, bookId);
+}
+
+/** The latest check-in note on a book, else its latest note of any kind. */
+export function selectPreviousNote(
+  state: AppState,
+  bookId: string,
+): Note | undefined {
+  const notes = selectBookNotes(state, bookId);
+  return notes.find(({ kind }) => kind === 'session') ?? notes[0];
 }
 
 export function selectCategoryGroups(state: AppState): CategoryGroup[] {

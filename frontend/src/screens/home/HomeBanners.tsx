@@ -3,6 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BlockingBanner } from '../../components/BlockingBanner';
 import { OpenSessionBanner } from '../../components/OpenSessionBanner';
@@ -65,17 +66,24 @@ export function HomeBanners(): ReactElement {
 export function ReviewPrompt(): ReactElement | null {
   const navigation = useNavigation();
   const dueCount = useAppState(state =>
-    state.openSession ? 0 : selectDueTakeaways(state).length,
+    state.openSession || state.loadStatus === 'partial'
+      ? 0
+      : selectDueTakeaways(state).length,
   );
   if (dueCount === 0) {
     return null;
   }
   return (
-    <Banner
-      icon={Lightbulb}
-      tone="neutral"
-      title={`${formatCount(dueCount, 'takeaway')} to recall`}
-      action={{ label: 'Review', onPress: () => navigation.navigate('Review') }}
-    />
+    <View testID="review-prompt">
+      <Banner
+        icon={Lightbulb}
+        tone="neutral"
+        title={`${formatCount(dueCount, 'takeaway')} to recall`}
+        action={{
+          label: 'Review',
+          onPress: () => navigation.navigate('Review'),
+        }}
+      />
+    </View>
   );
 }

@@ -48,17 +48,14 @@ export function splitIntoBatches<T>(
   );
 }
 
-/** The `[key, json]` pairs of those `keys` that exist. */
+/** The `[key, json]` pairs of those `keys` that exist. `keys.length` must be <= `MAX_KEYS_PER_CALL`. */
 export async function readEntries(
   store: KeyValueStore,
   keys: string[],
 ): Promise<[string, string][]> {
-  const batches = await Promise.all(
-    splitIntoBatches(keys).map(batch => store.getMany(batch)),
+  return Object.entries(await store.getMany(keys)).filter(
+    (entry): entry is [string, string] => entry[1] !== null,
   );
-  return batches
-    .flatMap(batch => Object.entries(batch))
-    .filter((entry): entry is [string, string] => entry[1] !== null);
 }
 
 /** Writes all of `entries`, or rejects with a `StorageWriteError` and writes none. */

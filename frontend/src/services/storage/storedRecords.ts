@@ -19,6 +19,9 @@ import type { KeyValueStore } from './keyValueStore';
 /** Its storage key is `getEntryKey`. */
 export type StoredRecord = ChangeEntry & { syncStatus: SyncStatus };
 
+/** Small enough that a tap is handled between two batches. */
+const READ_BATCH_SIZE = 250;
+
 const SCHEMAS = new Map<string, z.ZodType>(
   Object.entries({ ...RECORD_SCHEMAS, settings: settingsSchema }),
 );
@@ -58,18 +61,20 @@ export async function readRecords(
 ): Promise<{ records: StoredRecord[]; unreadableKeys: string[] }> {
   const records: StoredRecord[] = [];
   const unreadableKeys: string[] = [];
-  for (const [key, json] of await readEntries(store, keys)) {
-    const collection = getCollectionName(key);
-    const schema = SCHEMAS.get(collection);
-    const entry = schema && decodeEntry(json, schema);
-    if (entry) {
-      records.push({
-        collection,
-        record: entry.value,
-        syncStatus: entry.syncStatus ?? 'unsent',
-      } as StoredRecord);
-    } else if (schema) {
-      unreadableKeys.push(key);
+  for (const batch of splitIntoBatches(keys, READ_BATCH_SIZE)) {
+    for (const [key, json] of await readEntries(store, batch)) {
+      const collection = getCollectionName(key);
+      const schema = SCHEMAS.get(collection);
+      const entry = schema && decodeEntry(json, schema);
+      if (entry) {
+        records.push({
+          collection,
+          record: entry.value,
+          syncStatus: entry.syncStatus ?? 'unsent',
+        } as StoredRecord);
+      } else if (schema) {
+        unreadableKeys.push(key);
+      }
     }
   }
   return { records, unreadableKeys };
