@@ -53,7 +53,7 @@ function getLengthError(text: string, maxLength: number): string | undefined {
     : `Use at most ${maxLength} characters.`;
 }
 
-export const TOTAL_PAGES_ERROR = `Enter a whole number from 1 to ${MAX_TOTAL_PAGES.toLocaleString('en')}.`;
+const TOTAL_PAGES_ERROR = `Enter a whole number from 1 to ${MAX_TOTAL_PAGES.toLocaleString('en')}.`;
 
 export function parseTotalPages(text: string): number | null {
   const totalPages = parseWholeNumber(text);

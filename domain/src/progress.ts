@@ -30,7 +30,7 @@ export type ProgressResult =
   | { progress: Progress; error?: never }
   | { progress?: never; error: ProgressError };
 
-export function convertPageToPercent(page: number, totalPages: number): number {
+function convertPageToPercent(page: number, totalPages: number): number {
   return Math.floor((page * 100) / totalPages);
 }
 

@@ -17,7 +17,7 @@ import {
 import { createTextSchema } from './text';
 import { localDateSchema, timestampSchema, timeZoneSchema } from './time';
 
-export const idSchema = z.guid().toLowerCase();
+const idSchema = z.guid().toLowerCase();
 export const pageSchema = z.int().min(0).max(MAX_TOTAL_PAGES);
 export const scoreSchema = z.int().min(0).max(100);
 export const titleSchema = createTextSchema(MAX_TITLE_LENGTH).min(1);

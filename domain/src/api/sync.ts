@@ -14,7 +14,7 @@ import {
 import { isSessionOpen } from '../session';
 
 export const MAX_SYNC_RECORD_COUNT = 500;
-export const MAX_SYNC_BYTES = 1_000_000;
+const MAX_SYNC_BYTES = 1_000_000;
 
 /** The `recordType` of a rejected record, by collection. */
 export const RECORD_TYPE_NAMES: Record<ChangeEntry['collection'], string> = {

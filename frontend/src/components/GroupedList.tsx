@@ -64,7 +64,7 @@ export function GroupedList<T>({
       renderItem={renderItem}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
-      windowSize={5}
+      windowSize={3}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
     />

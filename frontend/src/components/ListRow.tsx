@@ -75,29 +75,44 @@ interface ToggleRowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
-/** The whole row is the switch, which gives it a full-size touch target. */
-export function SwitchRow({
+/** The whole row is the control, which gives it a full-size touch target. */
+function ToggleRow({
+  role,
+  title,
+  description,
   isChecked,
   onChange,
   disabled,
-  ...label
-}: ToggleRowProps): ReactElement {
+  children,
+}: ToggleRowProps & {
+  role: 'switch' | 'checkbox';
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
     <HapticPressable
-      role="switch"
-      aria-label={label.title}
-      accessibilityHint={label.description}
+      role={role}
+      aria-label={title}
+      accessibilityHint={description}
       aria-checked={isChecked}
       disabled={disabled}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <RowLabel {...label} />
-      <View style={[styles.track, isChecked && styles.checkedTrack]}>
+      {children}
+    </HapticPressable>
+  );
+}
+
+export function SwitchRow(props: ToggleRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ToggleRow role="switch" {...props}>
+      <RowLabel {...props} />
+      <View style={[styles.track, props.isChecked && styles.checkedTrack]}>
         <View style={styles.thumb} />
       </View>
-    </HapticPressable>
+    </ToggleRow>
   );
 }
 
@@ -107,31 +122,19 @@ interface CheckboxRowProps extends ToggleRowProps {
 }
 
 export function CheckboxRow({
-  isChecked,
-  onChange,
-  disabled,
   leading,
-  ...label
+  ...props
 }: CheckboxRowProps): ReactElement {
-  const styles = useStyles();
   return (
-    <HapticPressable
-      role="checkbox"
-      aria-label={label.title}
-      accessibilityHint={label.description}
-      aria-checked={isChecked}
-      disabled={disabled}
-      onPress={() => onChange(!isChecked)}
-      style={styles.row}
-    >
+    <ToggleRow role="checkbox" {...props}>
       <Icon
-        glyph={isChecked ? CircleCheck : Circle}
+        glyph={props.isChecked ? CircleCheck : Circle}
         size={24}
-        color={isChecked ? 'primary' : 'textSecondary'}
+        color={props.isChecked ? 'primary' : 'textSecondary'}
       />
       {leading}
-      <RowLabel {...label} />
-    </HapticPressable>
+      <RowLabel {...props} />
+    </ToggleRow>
   );
 }
 

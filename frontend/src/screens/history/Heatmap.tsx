@@ -4,7 +4,7 @@ import {
 } from '@reading-focus/domain/insights';
 import { addDays, type LocalDate } from '@reading-focus/domain/time';
 import moment from 'moment';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '../../components/Flex';
 import { Caption, Text } from '../../components/Text';
@@ -97,7 +97,7 @@ export function Heatmap({
             )
           }
           renderItem={({ item: weeksAgo }) => (
-            <MemoizedWeek
+            <HeatmapWeek
               weekStart={getWeekStart(today, weeksAgo)}
               days={days}
               today={today}
@@ -110,8 +110,6 @@ export function Heatmap({
     </>
   );
 }
-
-const MemoizedWeek = memo(HeatmapWeek);
 
 const styles = StyleSheet.create({
   weekdays: { paddingTop: MONTH_LABEL_HEIGHT },

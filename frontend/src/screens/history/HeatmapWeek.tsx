@@ -2,7 +2,7 @@ import { getHeatLevel, listWeekDates } from '@reading-focus/domain/insights';
 import type { ReadingDays } from '@reading-focus/domain/streak';
 import type { LocalDate } from '@reading-focus/domain/time';
 import moment from 'moment';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { HapticPressable } from '../../components/HapticPressable';
 import { Text } from '../../components/Text';
@@ -20,7 +20,7 @@ interface HeatmapWeekProps {
 }
 
 /** One column of the heatmap, under the month's name if the month starts in it. */
-export function HeatmapWeek({
+export const HeatmapWeek = memo(function HeatmapWeek({
   weekStart,
   days,
   today,
@@ -57,7 +57,7 @@ export function HeatmapWeek({
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   week: { width: CELL_SIZE, paddingTop: MONTH_LABEL_HEIGHT },

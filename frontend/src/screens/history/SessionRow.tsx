@@ -4,7 +4,7 @@ import {
   getDurationMinutes,
   getSessionScore,
 } from '@reading-focus/domain/session';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookRow } from '../../components/BookRow';
 import { ListRow } from '../../components/ListRow';
@@ -63,7 +63,11 @@ function OutcomePill({ session }: { session: Session }): ReactElement {
 }
 
 /** A session in a list that is grouped by day. */
-export function SessionRow({ session }: { session: Session }): ReactElement {
+export const SessionRow = memo(function SessionRow({
+  session,
+}: {
+  session: Session;
+}): ReactElement {
   const navigation = useNavigation();
   const book = useAppState(state => selectSessionBook(state, session));
   return (
@@ -80,7 +84,7 @@ export function SessionRow({ session }: { session: Session }): ReactElement {
       />
     </PressableRow>
   );
-}
+});
 
 /** A session in the list of its own book. */
 export function BookSessionRow({

@@ -3,7 +3,7 @@ import type { Book } from '@reading-focus/domain/records';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -19,7 +19,7 @@ import { spacing } from '../../theme/layout';
 import { useColors } from '../../theme/themeContext';
 import { joinDetails } from '../../utils/format';
 import { STATUS_LABELS } from './bookLabels';
-import type { BookActions } from './useBookActions';
+import { useBookActions } from './useBookActions';
 
 interface SwipeActionProps {
   label: string;
@@ -49,13 +49,12 @@ function SwipeAction({
 }
 
 /** A swipe reveals Archive and Delete. Screen readers get the same two as actions of the row. */
-export function LibraryRow({
+export const LibraryRow = memo(function LibraryRow({
   book,
-  actions,
 }: {
   book: Book;
-  actions: BookActions;
 }): ReactElement {
+  const actions = useBookActions();
   const navigation = useNavigation();
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -103,33 +102,38 @@ export function LibraryRow({
 
   const status = book.status === 'reading' ? '' : STATUS_LABELS[book.status];
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderSwipeActions}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
-      childrenContainerStyle={{ backgroundColor: colors.surface }}
-    >
-      <PressableRow
-        accessibilityActions={[
-          { name: 'archive', label: archiveLabel },
-          { name: 'delete', label: 'Delete' },
-        ]}
-        onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
-        onPress={openDetail}
+    <>
+      <Swipeable
+        ref={swipeable}
+        overshootRight={false}
+        renderRightActions={renderSwipeActions}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
+        childrenContainerStyle={{ backgroundColor: colors.surface }}
       >
-        <BookRow
-          book={book}
-          coverWidth={44}
-          subtitle={joinDetails(book.authors.join(', '), status)}
+        <PressableRow
+          accessibilityActions={[
+            { name: 'archive', label: archiveLabel },
+            { name: 'delete', label: 'Delete' },
+          ]}
+          onAccessibilityAction={event =>
+            runAction(event.nativeEvent.actionName)
+          }
+          onPress={openDetail}
         >
-          <BookProgress book={book} />
-        </BookRow>
-      </PressableRow>
-    </Swipeable>
+          <BookRow
+            book={book}
+            coverWidth={44}
+            subtitle={joinDetails(book.authors.join(', '), status)}
+          >
+            <BookProgress book={book} />
+          </BookRow>
+        </PressableRow>
+      </Swipeable>
+      {actions.deletionSheet}
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { width: 160 },

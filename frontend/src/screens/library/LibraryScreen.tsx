@@ -20,7 +20,6 @@ import { selectCategoryGroups } from '../../store/selectors';
 import { listOptions } from '../../utils/options';
 import { STATUS_LABELS } from './bookLabels';
 import { LibraryRow } from './LibraryRow';
-import { useBookActions } from './useBookActions';
 
 type StatusFilter = BookStatus | 'all';
 
@@ -78,7 +77,7 @@ export function LibraryScreen(): ReactElement {
   const [filter, setFilter] = useState<StatusFilter>('reading');
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
-  const { deletionSheet, ...actions } = useBookActions();
+
   const items = useMemo(
     () => listLibraryItems(groups, filter, query ?? ''),
     [groups, filter, query],
@@ -153,10 +152,9 @@ export function LibraryScreen(): ReactElement {
         key={filter}
         items={items}
         getGroupTitle={item => item.groupTitle}
-        renderRow={item => <LibraryRow book={item.book} actions={actions} />}
+        renderRow={item => <LibraryRow book={item.book} />}
         emptyContent={emptyContent}
       />
-      {deletionSheet}
     </Screen>
   );
 }

@@ -12,20 +12,19 @@ import {
   unarchiveBook,
 } from '../../store/books';
 
-export interface BookActions {
+interface BookActions {
   toggleArchived: (book: Book) => void;
   /** Asks for confirmation first. */
   requestDeletion: (book: Book) => void;
+  /** Render this in the screen. */
+  deletionSheet: ReactNode;
 }
 
 function showOpenSessionToast(): void {
   showToast('Finish your session on this book first.', 'error');
 }
 
-/** Archiving and deleting. Render `deletionSheet` in the screen; `onDeleted` follows a deletion. */
-export function useBookActions(
-  onDeleted?: () => void,
-): BookActions & { deletionSheet: ReactNode } {
+export function useBookActions(onDeleted?: () => void): BookActions {
   const app = useApp();
   const openPaywall = usePaywall('bookLimit');
   const [bookToDelete, setBookToDelete] = useState<Book | null>(null);

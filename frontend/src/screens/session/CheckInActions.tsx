@@ -80,7 +80,7 @@ export function CheckInActions({
         icon={LockOpen}
         label="Save"
         disabled={!canSave}
-        isLoading={saving.isPending}
+
         onPress={saving.run}
       />
       {hasSaveFailed && (

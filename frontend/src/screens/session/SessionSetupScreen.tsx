@@ -1,7 +1,7 @@
 import { MAX_SESSION_MIN, MIN_SESSION_MIN } from '@reading-focus/domain/limits';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { BlockingBanner } from '../../components/BlockingBanner';
 import { BookProgress, BookRow } from '../../components/BookRow';
@@ -52,13 +52,16 @@ export function SessionSetupScreen({
   );
   const [isChoosingBook, setIsChoosingBook] = useState(false);
 
-  const start = useAction(async () => {
-    await startSession(app, bookId, plannedMin);
-    const { openSession } = app.store.getState();
-    if (openSession) {
-      navigation.replace('Session', { sessionId: openSession.id });
+  const start = useAction(() => startSession(app, bookId, plannedMin));
+  const isLibraryLoading = useAppState(state => state.loadStatus === 'partial');
+  const sessionId = useAppState(state => state.openSession?.id);
+
+  // Leaves as soon as the session is stored, without waiting for the phone to apply the block.
+  useEffect(() => {
+    if (sessionId) {
+      navigation.replace('Session', { sessionId });
     }
-  });
+  }, [navigation, sessionId]);
 
   if (!book) {
     return <DeletedBookScreen />;
@@ -70,7 +73,7 @@ export function SessionSetupScreen({
         <Button
           icon={Play}
           label="Start reading"
-          isLoading={start.isPending}
+          isLoading={start.isPending && isLibraryLoading}
           onPress={start.run}
         />
       }

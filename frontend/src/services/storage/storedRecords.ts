@@ -34,7 +34,7 @@ const DELETABLE_COLLECTIONS = [
   'books',
 ] as const;
 
-export function getCollectionName(storageKey: string): string {
+function getCollectionName(storageKey: string): string {
   return storageKey.replace(/\/.*/, '');
 }
 
