@@ -4,7 +4,12 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', '*.config.ts'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'tests/**',
+  'domain/src/testing/**',
+  '*.config.ts',
+];
 
 function forbidDirectories(...directories) {
   return {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { parseBookForm, type BookForm } from './bookForm';
 import { createBook } from './books';
 import { bookSchema } from './records';
-import { BOOK_ID, getTimeAfter } from './testBuilders';
+import { BOOK_ID, getTimeAfter } from './testing/fixedRecords';
 
 function parseForm(fields: Partial<BookForm>) {
   return parseBookForm({

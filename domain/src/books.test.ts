@@ -8,7 +8,7 @@ import {
   listReadingBooks,
   markBookOpened,
 } from './books';
-import { buildBook, CREATED_AT, getTimeAfter } from './testBuilders';
+import { buildBook, CREATED_AT, getTimeAfter } from './testing/fixedRecords';
 
 function countByCategory(...categories: string[]) {
   const books = categories.map((category, index) =>

@@ -10,7 +10,7 @@ import {
   buildChapter,
   CREATED_AT,
   getTimeAfter,
-} from './testBuilders';
+} from './testing/fixedRecords';
 
 const chapters = [
   buildChapter(0, { title: 'One', completed: true, completedAt: CREATED_AT }),

@@ -19,7 +19,7 @@ import {
   CREATED_AT,
   getTimeAfter,
   NOTE_ID,
-} from './testBuilders';
+} from './testing/fixedRecords';
 
 const NOTE = 'Dorothea accepts Casaubon, to the dismay of her sister.';
 const SCORE = { focus: 80, comprehension: 70, feedback: 'Specific.' };

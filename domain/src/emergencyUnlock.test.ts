@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { countEmergencyUnlocksLeft } from './emergencyUnlock';
-import { buildSession } from './testBuilders';
+import { buildSession } from './testing/fixedRecords';
 
 function buildUnlocks(...dates: string[]) {
   return dates.map(date =>

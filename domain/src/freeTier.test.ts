@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { canAddBook } from './freeTier';
-import { buildBook } from './testBuilders';
+import { buildBook } from './testing/fixedRecords';
 
 const twoBooks = [buildBook(), buildBook()];
 

@@ -8,7 +8,7 @@ import {
   listWeeklyMinutes,
 } from './insights';
 import { getReadingDays } from './streak';
-import { buildSession } from './testBuilders';
+import { buildSession } from './testing/fixedRecords';
 
 process.env.TZ = 'America/Los_Angeles';
 

@@ -10,7 +10,7 @@ import {
   buildSession,
   CREATED_AT,
   NOTE_ID,
-} from './testBuilders';
+} from './testing/fixedRecords';
 
 const library = applyChanges(EMPTY_LIBRARY, {
   books: [buildBook()],

@@ -11,7 +11,7 @@ import {
   buildSession,
   buildSettings,
   getTimestamp,
-} from '../../tests/support/recordBuilders';
+} from './testing/recordBuilders';
 import { createChanges, type Changes } from './changes';
 import { applyChanges, EMPTY_LIBRARY, type Library } from './library';
 import { mergeChanges } from './merge';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildBook, getTimestamp } from '../../tests/support/recordBuilders';
+import { buildBook, getTimestamp } from './testing/recordBuilders';
 import { mergeBook } from './mergeBook';
 import type { Book } from './records';
 

@@ -4,7 +4,7 @@ import {
   buildNote,
   buildNoteEdit,
   getTimestamp,
-} from '../../tests/support/recordBuilders';
+} from './testing/recordBuilders';
 import { mergeNote } from './mergeNote';
 
 const note = buildNote();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listBookNotes, repeatsEarlierNote, searchNotes } from './notes';
-import { BOOK_ID, buildNote, getTimeAfter } from './testBuilders';
+import { BOOK_ID, buildNote, getTimeAfter } from './testing/fixedRecords';
 
 const notes = [
   buildNote({ id: 'french', text: 'Éponine waits outside the café.' }),

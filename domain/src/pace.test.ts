@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getPace } from './pace';
 import type { Session } from './records';
-import { buildBook, buildSession } from './testBuilders';
+import { buildBook, buildSession } from './testing/fixedRecords';
 
 function buildReading(
   minutes: number,

@@ -8,7 +8,7 @@ import {
   shouldOfferFinish,
 } from './progress';
 import type { Book } from './records';
-import { buildBook, getTimeAfter } from './testBuilders';
+import { buildBook, getTimeAfter } from './testing/fixedRecords';
 
 function enterProgress(book: Book, text: string) {
   const { progress } = parseProgress({ text, unit: 'pages' }, book.totalPages);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findNextWindow, getWindowError, listWindows } from './readingWindows';
-import { buildWindow } from './testBuilders';
+import { buildWindow } from './testing/fixedRecords';
 
 process.env.TZ = 'America/Los_Angeles';
 

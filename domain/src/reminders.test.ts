@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { listReminders, type ReminderInputs } from './reminders';
 import { getReadingDays } from './streak';
-import { buildSession, buildWindow } from './testBuilders';
+import { buildSession, buildWindow } from './testing/fixedRecords';
 
 const activeSession = buildSession('2025-03-01', 0, {
   state: 'active',

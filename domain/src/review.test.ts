@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Note } from './records';
 import { getRecallCue, listDueTakeaways, recordReview } from './review';
-import { buildNote } from './testBuilders';
+import { buildNote } from './testing/fixedRecords';
 import { addDays } from './time';
 
 process.env.TZ = 'America/Los_Angeles';

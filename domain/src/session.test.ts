@@ -13,7 +13,12 @@ import {
   transitionSession,
   type SessionEvent,
 } from './session';
-import { buildBook, getTimeAfter, NOTE_ID, SESSION_ID } from './testBuilders';
+import {
+  buildBook,
+  getTimeAfter,
+  NOTE_ID,
+  SESSION_ID,
+} from './testing/fixedRecords';
 
 const CONFIRM = {
   type: 'confirm',

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { applyChanges, EMPTY_LIBRARY } from './library';
 import { editSettings, getSettings } from './settings';
 import { getReadingDays, isDayQualified } from './streak';
-import { buildSession } from './testBuilders';
+import { buildSession } from './testing/fixedRecords';
 
 process.env.TZ = 'America/Los_Angeles';
 

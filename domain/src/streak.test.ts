@@ -4,7 +4,12 @@ import fc from 'fast-check';
 import type { Session } from './records';
 import { createSession, getPlannedEnd, transitionSession } from './session';
 import { getDayMinutes, getReadingDays, getStreak } from './streak';
-import { buildBook, buildSession, NOTE_ID, SESSION_ID } from './testBuilders';
+import {
+  buildBook,
+  buildSession,
+  NOTE_ID,
+  SESSION_ID,
+} from './testing/fixedRecords';
 
 const LOS_ANGELES = 'America/Los_Angeles';
 

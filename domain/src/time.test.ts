@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildNote, getTimeAfter } from './testBuilders';
+import { buildNote, getTimeAfter } from './testing/fixedRecords';
 import {
   addDays,
   countDaysBetween,

@@ -11,7 +11,7 @@ import {
   buildSettings,
   buildWindow,
   getTimestamp,
-} from '../support/recordBuilders';
+} from '@reading-focus/domain/testing/recordBuilders';
 import { NOTE, SCORE_REQUEST } from './stubs/scoreFixtures';
 import { createSyncAccount } from './support/syncAccount';
 import { lockTable } from './support/tableLock';

@@ -10,7 +10,7 @@ import {
 import { exportBackup, restoreBackup } from '../../frontend/src/store/backup';
 import { writeDeviceValues } from '../../frontend/src/store/persistence';
 import { startSession } from '../../frontend/src/store/session';
-import { buildBook } from '../support/recordBuilders';
+import { buildBook } from '@reading-focus/domain/testing/recordBuilders';
 import {
   createGuestPhone,
   createSyncedPhone,

@@ -8,7 +8,7 @@ import {
   buildDeletion,
   buildNotes,
   buildSession,
-} from '../support/recordBuilders';
+} from '@reading-focus/domain/testing/recordBuilders';
 import {
   createGuestPhone,
   createPhonePair,

@@ -1,3 +1,7 @@
+import {
+  buildBook,
+  buildNote,
+} from '@reading-focus/domain/testing/recordBuilders';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
@@ -8,11 +12,11 @@ import {
   signIn,
   signOut,
 } from '../../frontend/src/store/account';
+import { registerUnsavedForm } from '../../frontend/src/store/lifecycle';
 import { selectUserId } from '../../frontend/src/store/profile';
 import { startSession } from '../../frontend/src/store/session';
 import { completeOnboarding } from '../../frontend/src/store/settings';
 import { syncNow } from '../../frontend/src/store/sync';
-import { buildBook, buildNote } from '../support/recordBuilders';
 import {
   completeCheckIn,
   createGuestPhone,
@@ -115,6 +119,14 @@ test('an expired sign-in returns to Welcome', async () => {
   await syncPhones(phone);
   const { identity, hasSignInExpired } = phone.getState();
   assert.deepEqual([identity, hasSignInExpired], [null, true]);
+});
+
+test('an expired sign-in does not close an unsaved form', async () => {
+  const phone = await createSyncedPhone(api, records);
+  registerUnsavedForm(phone.app);
+  await expireSignIn(phone);
+  await syncNow(phone.app);
+  assert.equal(phone.getState().identity.type, 'account');
 });
 
 test('an expired sign-in keeps an open session, and fails the sync so that retries back off', async () => {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { editBook } from '@reading-focus/domain/books';
 import { deleteBook } from '../../frontend/src/store/books';
 import { abandonSession, startSession } from '../../frontend/src/store/session';
-import { buildBook } from '../support/recordBuilders';
+import { buildBook } from '@reading-focus/domain/testing/recordBuilders';
 import {
   completeCheckIn,
   createPhonePair,

@@ -4,7 +4,10 @@ import { createChanges } from '@reading-focus/domain/changes';
 import { getRetryDelay } from '../../frontend/src/services/sync/retryDelay';
 import { startSession } from '../../frontend/src/store/session';
 import { startSyncScheduler } from '../../frontend/src/store/syncScheduler';
-import { buildBook, buildNote } from '../support/recordBuilders';
+import {
+  buildBook,
+  buildNote,
+} from '@reading-focus/domain/testing/recordBuilders';
 import {
   completeCheckIn,
   createGuestPhone,

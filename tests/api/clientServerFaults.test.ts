@@ -5,7 +5,7 @@ import { deleteBook } from '../../frontend/src/store/books';
 import { selectUserId } from '../../frontend/src/store/profile';
 import { syncNow } from '../../frontend/src/store/sync';
 import { startApiProcess } from '../support/apiProcess';
-import { buildBookRecords } from '../support/recordBuilders';
+import { buildBookRecords } from '@reading-focus/domain/testing/recordBuilders';
 import {
   createSyncedPhone,
   getPhoneRecords,

@@ -16,7 +16,7 @@ import {
   buildNote,
   buildNotes,
   buildSession,
-} from '../support/recordBuilders';
+} from '@reading-focus/domain/testing/recordBuilders';
 import {
   createPhonePair,
   createSyncedPhone,

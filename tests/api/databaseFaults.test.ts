@@ -4,7 +4,10 @@ import { createServer } from 'node:net';
 import { test } from 'node:test';
 import { createPool } from '../../backend/src/database/pool';
 import { runAdminStatement } from '../../dev/api/databases';
-import { buildBook, buildNote } from '../support/recordBuilders';
+import {
+  buildBook,
+  buildNote,
+} from '@reading-focus/domain/testing/recordBuilders';
 import { lockTable } from './support/tableLock';
 import { createSyncAccount } from './support/syncAccount';
 import { startTestApi } from './support/testApi';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { z } from 'zod';
 import { createHttpTransport } from '../../frontend/src/services/api/httpTransport';
-import { buildNote } from '../support/recordBuilders';
+import { buildNote } from '@reading-focus/domain/testing/recordBuilders';
 import { NOTE, SCORE_REQUEST } from './stubs/scoreFixtures';
 import { ignoreRequest, startStubServer } from './stubs/stubServer';
 import { startInterceptedClient } from './support/interceptedClient';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { signIdentityToken } from '../../dev/api/devIdentity';
-import * as builders from '../support/recordBuilders';
+import * as builders from '@reading-focus/domain/testing/recordBuilders';
 import { NOTE, SCORE_REQUEST } from './stubs/scoreFixtures';
 import { startTestApi } from './support/testApi';
 

@@ -13,7 +13,7 @@ import {
   buildNotes,
   buildSettings,
   buildWindow,
-} from '../support/recordBuilders';
+} from '@reading-focus/domain/testing/recordBuilders';
 import {
   createGuestPhone,
   createSyncedPhone,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { createLogger } from '../../backend/src/logger';
-import { buildNote } from '../support/recordBuilders';
+import { buildNote } from '@reading-focus/domain/testing/recordBuilders';
 import { NOTE, SCORE_REQUEST } from './stubs/scoreFixtures';
 import { createSyncAccount } from './support/syncAccount';
 import { startTestApi } from './support/testApi';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { getTimestamp } from '../support/recordBuilders';
+import { getTimestamp } from '@reading-focus/domain/testing/recordBuilders';
 import {
   getPhoneRecords,
   indexRecords,

@@ -6,7 +6,7 @@ import {
   buildNoteEdit,
   buildSession,
   getTimestamp,
-} from '../support/recordBuilders';
+} from '@reading-focus/domain/testing/recordBuilders';
 import { createSyncAccount } from './support/syncAccount';
 import { startTestApi } from './support/testApi';
 import { createTestClock } from './support/testClock';

@@ -9,7 +9,7 @@ import {
   buildSettings,
   buildWindow,
   getTimestamp,
-} from '../support/recordBuilders';
+} from '@reading-focus/domain/testing/recordBuilders';
 import { createSyncAccount } from './support/syncAccount';
 import { startTestApi } from './support/testApi';
 

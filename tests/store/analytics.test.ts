@@ -10,7 +10,7 @@ import {
   saveReadingTarget,
   setAnalyticsOptIn,
 } from '../../frontend/src/store/settings';
-import { buildSettings } from '../support/recordBuilders';
+import { buildSettings } from '@reading-focus/domain/testing/recordBuilders';
 import {
   fillDraft,
   launchWithBook,

@@ -39,7 +39,11 @@ for (const [description, causeFault, expectedState] of [
     phone => phone.device.setState({ blockerBehavior: 'fails' }),
     'blockFailed',
   ],
-  ['a block that throws', phone => phone.failCalls(['block']), 'blockFailed'],
+  [
+    'a block that throws',
+    phone => phone.failCalls(['blockApps']),
+    'blockFailed',
+  ],
 ] as const) {
   test(`with ${description} a session runs and reports ${expectedState}`, async () => {
     const phone = await launchWithBook();
@@ -54,12 +58,12 @@ test('a relaunch during a session never lifts the block', async () => {
   const phone = await launchWithSession();
   phone.calls = [];
   await phone.launchApp();
-  assert.deepEqual(phone.listArguments('unblock'), []);
+  assert.deepEqual(phone.listArguments('unblockApps'), []);
 });
 
 test('a failed unblock is reported, and retried on foreground', async () => {
   const phone = await launchWithScore();
-  phone.failCalls(['unblock']);
+  phone.failCalls(['unblockApps']);
   await saveCheckIn(phone.app);
   assert.equal(selectBlockingState(phone.state), 'unblockFailed');
   phone.failCalls([]);

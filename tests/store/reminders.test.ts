@@ -9,7 +9,7 @@ import {
   savePreferences,
   saveReadingTarget,
 } from '../../frontend/src/store/settings';
-import { buildWindow } from '../support/recordBuilders';
+import { buildWindow } from '@reading-focus/domain/testing/recordBuilders';
 import {
   launchWithBook,
   launchWithScore,

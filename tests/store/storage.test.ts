@@ -7,7 +7,7 @@ import {
   buildChapter,
   buildNote,
   buildSession,
-} from '../support/recordBuilders';
+} from '@reading-focus/domain/testing/recordBuilders';
 import formatVersion1 from './fixtures/formatVersion1.json';
 import {
   addManualBook,

@@ -16,7 +16,7 @@ import {
   buildNote,
   buildReview,
   buildSession,
-} from '../support/recordBuilders';
+} from '@reading-focus/domain/testing/recordBuilders';
 import {
   fillDraft,
   getBookId,

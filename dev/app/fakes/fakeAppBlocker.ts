@@ -47,12 +47,12 @@ export function createFakeAppBlocker(
         blockerBehavior: 'works',
       });
     },
-    async block(request) {
+    async blockApps(request) {
       if (device.getState().blockerBehavior !== 'fails') {
         device.setState({ activeBlock: request });
       }
     },
-    async unblock() {
+    async unblockApps() {
       device.setState({ activeBlock: null });
     },
     subscribeToStatusChange: listener =>

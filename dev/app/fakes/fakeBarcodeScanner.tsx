@@ -25,7 +25,12 @@ function FakeCameraView({ onBarcode }: CameraViewProps): ReactElement {
   }
 
   return (
-    <Row wrap justify="center" gap="xs" style={{ padding: spacing.md }}>
+    <Row
+      wrap
+      justify="center"
+      gap="xs"
+      style={{ padding: spacing.md, zIndex: 1 }}
+    >
       {Object.entries(SAMPLE_BARCODES).map(([label, value]) => (
         <PillButton
           key={value}

@@ -54,11 +54,11 @@ async function applyBlock(app: AppContext): Promise<void> {
   const { openSession, blockedSelection, allowedSelection } =
     app.store.getState();
   if (!openSession || !blockedSelection) {
-    await appBlocker.unblock();
+    await appBlocker.unblockApps();
   } else if ((await appBlocker.getStatus()).permission === 'approved') {
     const endsAt =
       openSession.endedAt ?? getPlannedEnd(openSession).toISOString();
-    await appBlocker.block({ blockedSelection, allowedSelection, endsAt });
+    await appBlocker.blockApps({ blockedSelection, allowedSelection, endsAt });
   }
 }
 

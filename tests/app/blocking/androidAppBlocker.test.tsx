@@ -27,7 +27,7 @@ const request = {
 beforeEach(() => controls.reset());
 
 test('block stores everything that the service needs', async () => {
-  await blocker.block(request);
+  await blocker.blockApps(request);
 
   expect(controls.getStoredBlock()).toEqual({
     blockedPackages: ['com.instagram.android'],
@@ -40,7 +40,7 @@ test('block stores everything that the service needs', async () => {
 
 test('a stopped service is approved but not blocking', async () => {
   controls.setServiceEnabled(true);
-  await blocker.block(request);
+  await blocker.blockApps(request);
   controls.stopService();
 
   expect(await blocker.getStatus()).toEqual({
@@ -52,7 +52,7 @@ test('a stopped service is approved but not blocking', async () => {
 
 test('Advanced Protection reads as a denied permission', async () => {
   controls.setServiceEnabled(true);
-  await blocker.block(request);
+  await blocker.blockApps(request);
   controls.enableAdvancedProtection();
 
   expect(await blocker.getStatus()).toEqual({

@@ -84,7 +84,7 @@ function createSelection(selectionToken: string) {
 }
 
 function blockApp(app: string, overrides = {}) {
-  return fixture.blocker.block({
+  return fixture.blocker.blockApps({
     blockedSelection: createSelection(fixture.createToken(app)),
     allowedSelection: null,
     endsAt: '2100-01-01T00:00:00.000Z',
@@ -143,7 +143,7 @@ describe.each([FAKE, ...ADAPTERS])('$name', ({ createFixture }) => {
   });
 
   test('unblock resolves without permission', async () => {
-    await expect(fixture.blocker.unblock()).resolves.toBeUndefined();
+    await expect(fixture.blocker.unblockApps()).resolves.toBeUndefined();
   });
 
   describe('with permission', () => {
@@ -172,14 +172,14 @@ describe.each([FAKE, ...ADAPTERS])('$name', ({ createFixture }) => {
     test('one unblock removes a repeated block', async () => {
       await blockApp('Reddit');
       await blockApp('Reddit');
-      await fixture.blocker.unblock();
+      await fixture.blocker.unblockApps();
 
       await expectBlockState('Reddit', false);
     });
 
     test('block works after a repeated unblock', async () => {
-      await fixture.blocker.unblock();
-      await fixture.blocker.unblock();
+      await fixture.blocker.unblockApps();
+      await fixture.blocker.unblockApps();
       await blockApp('Reddit');
 
       await expectBlockState('Reddit', true);

@@ -33,7 +33,7 @@ beforeEach(async () => {
 });
 
 test('an allowed app stays open inside a blocked category', async () => {
-  await blocker.block(request);
+  await blocker.blockApps(request);
 
   expect(screenTimeControls.isAppShielded('Kindle', 'Entertainment')).toBe(
     false,
@@ -44,8 +44,8 @@ test('an allowed app stays open inside a blocked category', async () => {
 });
 
 test('an app that is no longer allowed is blocked again', async () => {
-  await blocker.block(request);
-  await blocker.block({ ...request, allowedSelection: null });
+  await blocker.blockApps(request);
+  await blocker.blockApps({ ...request, allowedSelection: null });
 
   expect(screenTimeControls.isAppShielded('Kindle', 'Entertainment')).toBe(
     true,
@@ -53,8 +53,8 @@ test('an app that is no longer allowed is blocked again', async () => {
 });
 
 test('an app that is no longer selected is unblocked', async () => {
-  await blocker.block(request);
-  await blocker.block({
+  await blocker.blockApps(request);
+  await blocker.blockApps({
     ...request,
     blockedSelection: createSelection({ apps: ['TikTok'] }),
   });
@@ -63,13 +63,13 @@ test('an app that is no longer selected is unblocked', async () => {
 });
 
 test('the shield receives the end time in milliseconds', async () => {
-  await blocker.block(request);
+  await blocker.blockApps(request);
 
   expect(userDefaultsGet('sessionEndsAtMs')).toBe(Date.UTC(2027, 0, 8, 14, 30));
 });
 
 test('a token that is not base64 blocks nothing instead of crashing', async () => {
-  await blocker.block({
+  await blocker.blockApps({
     ...request,
     blockedSelection: { ...request.blockedSelection, selectionToken: '{"a"}' },
   });
@@ -78,7 +78,7 @@ test('a token that is not base64 blocks nothing instead of crashing', async () =
 });
 
 test('a block is reported while the authorization status is still loading', async () => {
-  await blocker.block(request);
+  await blocker.blockApps(request);
   screenTimeControls.relaunchApp();
 
   expect(await blocker.getStatus()).toMatchObject({

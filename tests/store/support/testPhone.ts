@@ -123,7 +123,7 @@ export class TestPhone {
       clock: { ...services.clock, getCurrentTime: () => this.now },
       appBlocker: this.wrapService(
         services.appBlocker,
-        ['getStatus', 'block', 'unblock'],
+        ['getStatus', 'blockApps', 'unblockApps'],
         signal,
       ),
       backend: this.wrapService(

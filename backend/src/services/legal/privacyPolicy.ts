@@ -29,7 +29,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Finding books',
       paragraphs: [
         'Searches and scanned ISBNs go to our own catalog and aren’t saved to your account. Covers may load from a separate image host, which then sees your network address.',
-        'Barcodes are read on your phone by Google’s ML Kit, which may send Google performance data, but no images.',
+        'Barcodes are read on your phone. Android uses Google’s ML Kit for this, which may send Google performance data, but no images.',
       ],
     },
     {

@@ -74,11 +74,11 @@ async function requestPermission(): Promise<void> {
   }
 }
 
-function unblock(): Promise<void> {
+function unblockApps(): Promise<void> {
   return getAppBlockerModule().clearBlock();
 }
 
-function block({
+function blockApps({
   blockedSelection,
   allowedSelection,
   endsAt,
@@ -91,7 +91,7 @@ function block({
     packageName => !allowedPackages.includes(packageName),
   );
   // A stored block that covers nothing would make `getStatus` report `isBlocking`.
-  if (!hasBlockRules({ ...rules, packageNames })) return unblock();
+  if (!hasBlockRules({ ...rules, packageNames })) return unblockApps();
   return getAppBlockerModule().saveBlock({
     blockedPackages: packageNames,
     blockedCategories: rules.appCategories,
@@ -108,8 +108,8 @@ export function createAndroidAppBlocker(): AppBlocker {
     getStatus,
     requestPermission,
     openSettings,
-    block,
-    unblock,
+    blockApps,
+    unblockApps,
     subscribeToStatusChange,
   };
 }

@@ -58,7 +58,7 @@ function clearSelections(): void {
   resetBlocks();
 }
 
-async function block({
+async function blockApps({
   blockedSelection,
   allowedSelection,
   endsAt,
@@ -91,8 +91,8 @@ export function createIosAppBlocker(): AppBlocker {
       }
     },
     openSettings: () => Linking.openSettings(),
-    block,
-    unblock: async () => clearSelections(),
+    blockApps,
+    unblockApps: async () => clearSelections(),
     subscribeToStatusChange(listener) {
       const subscription = onAuthorizationStatusChange(() => listener());
       return () => subscription.remove();

@@ -16,7 +16,7 @@ export interface BlockRequest {
   blockedSelection: AppSelection;
   /** Apps that stay usable even inside a blocked category. */
   allowedSelection: AppSelection | null;
-  /** When the shield changes to "Check in to unlock". The block itself holds until `unblock`. */
+  /** When the shield changes to "Check in to unlock". The block itself holds until `unblockApps`. */
   endsAt: Timestamp;
 }
 
@@ -38,9 +38,9 @@ export interface AppBlocker {
   requestPermission(): Promise<void>;
   openSettings(): Promise<void>;
   /** Replaces the current block. Idempotent. `getStatus` tells whether it took effect. */
-  block(request: BlockRequest): Promise<void>;
+  blockApps(request: BlockRequest): Promise<void>;
   /** Removes every block. Idempotent, and safe without permission. */
-  unblock(): Promise<void>;
+  unblockApps(): Promise<void>;
   subscribeToStatusChange(listener: () => void): Unsubscribe;
 }
 

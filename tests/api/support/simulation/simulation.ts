@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { SyncRequest } from '@reading-focus/domain/api/sync';
 import { deriveId } from '@reading-focus/domain/derivedId';
 import { MINUTE_MS } from '@reading-focus/domain/time';
-import { buildBook, buildNote } from '../../../support/recordBuilders';
+import {
+  buildBook,
+  buildNote,
+} from '@reading-focus/domain/testing/recordBuilders';
 import { createGuestPhone, createSyncedPhone } from '../phoneActions';
 import { createSyncAccount } from '../syncAccount';
 import type { Phone } from '../testPhone';

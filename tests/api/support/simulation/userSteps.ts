@@ -8,7 +8,7 @@ import {
 import { deleteNote, saveNote } from '../../../../frontend/src/store/notes';
 import { startSession } from '../../../../frontend/src/store/session';
 import { saveReadingTarget } from '../../../../frontend/src/store/settings';
-import { buildWindow } from '../../../support/recordBuilders';
+import { buildWindow } from '@reading-focus/domain/testing/recordBuilders';
 import { completeCheckIn, editNote } from '../phoneActions';
 import { selectItem, type StepContext, type Steps } from './simulation';
 

@@ -8,7 +8,7 @@ import type {
   Review,
   Session,
   Settings,
-} from '@reading-focus/domain/records';
+} from '../records';
 
 /** The timestamp `minute` minutes after the time at which built records were created. */
 export function getTimestamp(minute: number) {
