@@ -121,3 +121,15 @@ for (const behavior of ['fails', 'hangs']) {
     await expect(phone.getButton(/^Start session/)).toBeVisible();
   });
 }
+
+test('the ad leads to the Paywall, and from there to Home', async ({
+  phone,
+}) => {
+  await enterWithBook(phone);
+  await completeSession(phone);
+  await phone.tapButtons('Done', 'See Premium');
+  await expect(phone.getText('Reading Focus Premium')).toBeVisible();
+  await phone.tapButtons('Back');
+
+  await expect(phone.getButton(/^Start session/)).toBeVisible();
+});

@@ -11,7 +11,7 @@ import { HapticPressable } from '../components/HapticPressable';
 import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useApp, useAppState } from '../hooks/useApp';
-import { radius, spacing } from '../theme/layout';
+import { radius } from '../theme/layout';
 import { createThemedStyles } from '../theme/themeContext';
 import { createReadingAction } from './readingRoute';
 import type { TabParams } from './routes';
@@ -85,14 +85,12 @@ export function TabBar({
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
-    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     minHeight: 58,
@@ -100,8 +98,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   centerButton: {
     top: -14,
-    width: 58,
-    height: 58,
+    width: 54,
+    height: 54,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

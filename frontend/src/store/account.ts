@@ -99,7 +99,7 @@ export async function eraseGuestData(app: AppContext): Promise<void> {
   }
 }
 
-/** Returns to Welcome unless a session is open. The account's store waits for its next sign-in. */
+/** Returns to Welcome unless a session is open or a form is unsaved. The account's store waits for its next sign-in. */
 export async function handleExpiredSignIn(app: AppContext): Promise<void> {
   const { isDeletionUnconfirmed, openSession } = app.store.getState();
   if (isDeletionUnconfirmed && !openSession) {
@@ -107,7 +107,11 @@ export async function handleExpiredSignIn(app: AppContext): Promise<void> {
     return;
   }
   app.store.setState({ hasSignInExpired: true });
-  await changeIdentity(app, () => switchIdentity(app, { identity: null }));
+  await changeIdentity(app, async ({ unsavedFormCount }) => {
+    if (unsavedFormCount === 0) {
+      await switchIdentity(app, { identity: null });
+    }
+  });
 }
 
 async function setDeletionUnconfirmed(

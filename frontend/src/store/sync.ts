@@ -73,7 +73,7 @@ async function recoverFromError(
   if (hasErrorCode(error, 'session_expired')) {
     await handleExpiredSignIn(app);
   }
-  // An open session keeps even an expired sign-in.
+  // An open session or an unsaved form keeps even an expired sign-in.
   if (isSignedIn(app, userId)) {
     throw error;
   }

@@ -71,3 +71,15 @@ test('a new time zone does not reload over an unsaved form', async () => {
 
   expect(reloadIfTimeZoneChanged).not.toHaveBeenCalled();
 });
+
+test('leaving a session that opened over an unsaved note returns to the note', async () => {
+  await renderApp();
+  await pressButtons(/^Start session/, 'Start reading', 'Back');
+  await pressButtons(/Jane Eyre/, 'Add note');
+  await typeText('Your note', NOTE);
+  await leaveAndReturn();
+
+  await pressButtons('Back');
+
+  expect(screen.getByDisplayValue(NOTE)).toBeOnTheScreen();
+});

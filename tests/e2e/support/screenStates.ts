@@ -88,6 +88,17 @@ export const SCREEN_STATES: Record<string, OpenState> = {
     'Continue with Google',
     waitForText('Retry'),
   ),
+  'first-sync': chainSteps(
+    async ({ page }) => void (await page.route('**/sync', () => {})),
+    'Continue with Google',
+    waitForText('Getting your library'),
+  ),
+  'first-sync-failed': chainSteps(
+    async ({ page }) =>
+      void (await page.route('**/sync', route => route.abort())),
+    'Continue with Google',
+    waitForText("Couldn't get your library"),
+  ),
   'onboarding-book': chainSteps(
     'Continue as guest',
     waitForText('Step 1 of 3'),
@@ -162,6 +173,19 @@ export const SCREEN_STATES: Record<string, OpenState> = {
     phone.advanceClock('+1 min', '+1 min', '+1 min'),
   ),
   'emergency-unlock': chainSteps(openActiveSession, /^Emergency unlock/),
+  crash: chainSteps(
+    openActiveSession,
+    async ({ page }) =>
+      void (await page.evaluate('Date.prototype.toLocaleTimeString = null')),
+    'Add 10 minutes',
+    waitForText('Something went wrong'),
+  ),
+  'load-failure': chainSteps(async ({ page }) => {
+    await page.addInitScript(
+      "const open = indexedDB.open.bind(indexedDB); indexedDB.open = (name, version) => open(name, name === 'device' ? -1 : version)",
+    );
+    await page.reload();
+  }, waitForText("Couldn't open your library")),
   'check-in-empty': openCheckIn,
   'check-in': chainSteps(
     openFilledCheckIn,

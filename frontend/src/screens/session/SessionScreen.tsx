@@ -30,19 +30,23 @@ export function SessionScreen({
       : library.sessions.get(sessionId),
   );
   const screen = session && SCREENS_BY_STATE[session.state];
-  const goHome = useCallback(
-    () => navigation.popTo('Tabs', { screen: 'Home' }),
-    [navigation],
+  // A reminder or the shield can open the session over an unsaved form, which then comes back.
+  const leaveSession = useCallback(
+    () =>
+      app.store.getState().unsavedFormCount > 0
+        ? navigation.goBack()
+        : navigation.popTo('Tabs', { screen: 'Home' }),
+    [app, navigation],
   );
 
   useFocusEffect(
     useCallback(
-      () => (screen ? trackScreenView(app, screen.name) : goHome()),
-      [app, goHome, screen],
+      () => (screen ? trackScreenView(app, screen.name) : leaveSession()),
+      [app, leaveSession, screen],
     ),
   );
 
   return screen ? (
-    <screen.Component session={session} onLeave={goHome} />
+    <screen.Component session={session} onLeave={leaveSession} />
   ) : null;
 }

@@ -111,7 +111,8 @@ export function SessionSummaryScreen({
   );
 
   function openPaywall(): void {
-    navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Paywall' }] });
+    onLeave();
+    navigation.navigate('Paywall');
   }
 
   if (isAdVisible && interstitial) {
@@ -119,38 +120,40 @@ export function SessionSummaryScreen({
   }
   return (
     <ScrollScreen footer={<Button label="Done" onPress={finishing.run} />}>
-      <StreakHeadline session={session} />
-      <Column gap="sm">
-        <StatTiles
-          stats={[
-            { label: 'Minutes', value: getCreditedMinutes(session) },
-            { label: 'Pages', value: countPagesRead(session) },
-          ]}
-        />
-        {score ? (
+      <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
+        <StreakHeadline session={session} />
+        <Column gap="sm">
           <StatTiles
             stats={[
-              { label: 'Focus', value: score.focus },
-              { label: 'Comprehension', value: score.comprehension },
+              { label: 'Minutes', value: getCreditedMinutes(session) },
+              { label: 'Pages', value: countPagesRead(session) },
             ]}
           />
-        ) : (
-          <Banner
-            icon={WifiOff}
-            tone="neutral"
-            title="Unscored"
-            description="Scoring was out of reach. Your minutes still count."
-          />
-        )}
-        {book && (
-          <Card>
-            <BookRow book={book} coverWidth={44}>
-              <BookProgress book={book} />
-            </BookRow>
-          </Card>
-        )}
-        {book && <FinishBookBanner book={book} />}
-        {note && <TakeawayButton note={note} />}
+          {score ? (
+            <StatTiles
+              stats={[
+                { label: 'Focus', value: score.focus },
+                { label: 'Comprehension', value: score.comprehension },
+              ]}
+            />
+          ) : (
+            <Banner
+              icon={WifiOff}
+              tone="neutral"
+              title="Unscored"
+              description="Scoring was out of reach. Your minutes still count."
+            />
+          )}
+          {book && (
+            <Card>
+              <BookRow book={book} coverWidth={44}>
+                <BookProgress book={book} />
+              </BookRow>
+            </Card>
+          )}
+          {book && <FinishBookBanner book={book} />}
+          {note && <TakeawayButton note={note} />}
+        </Column>
       </Column>
     </ScrollScreen>
   );
