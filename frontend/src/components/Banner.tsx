@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/layout';
 import { useColors } from '../theme/themeContext';
 import { Column } from './Flex';
@@ -26,6 +26,13 @@ export function Banner({
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
   const style = [styles.banner, { backgroundColor: colors[background] }];
+  // Large text leaves no room for the action beside the message.
+  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const actionLabel = action && (
+    <Text variant="label" color={foreground} style={styles.actionLabel}>
+      {action.label}
+    </Text>
+  );
   const content = (
     <>
       <Icon glyph={icon} color={foreground} />
@@ -34,12 +41,9 @@ export function Banner({
           {title}
         </Text>
         {description ? <Caption>{description}</Caption> : null}
+        {isStacked && actionLabel}
       </Column>
-      {action && (
-        <Text variant="label" color={foreground} style={styles.actionLabel}>
-          {action.label}
-        </Text>
-      )}
+      {!isStacked && actionLabel}
     </>
   );
   return action ? (

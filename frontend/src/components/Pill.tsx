@@ -26,7 +26,12 @@ export function Pill({
       style={[styles.pill, { backgroundColor: colors[background] }]}
     >
       {icon && <Icon glyph={icon} size={16} color={foreground} />}
-      <Text variant="label" color={foreground} numberOfLines={2}>
+      <Text
+        variant="label"
+        color={foreground}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </Text>
     </Row>

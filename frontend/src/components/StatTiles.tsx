@@ -27,7 +27,9 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
           <Text variant="headlineSmall" align="center" style={styles.value}>
             {value}
           </Text>
-          <Caption align="center">{label}</Caption>
+          <Caption align="center" maxFontSizeMultiplier={1.6}>
+            {label}
+          </Caption>
         </Card>
       ))}
     </Row>

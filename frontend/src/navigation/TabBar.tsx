@@ -11,7 +11,7 @@ import { HapticPressable } from '../components/HapticPressable';
 import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useApp, useAppState } from '../hooks/useApp';
-import { radius } from '../theme/layout';
+import { radius, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/themeContext';
 import { createReadingAction } from './readingRoute';
 import type { TabParams } from './routes';
@@ -47,7 +47,8 @@ export function TabBar({
           variant="labelSmall"
           color={color}
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
+          style={styles.label}
         >
           {label}
         </Text>
@@ -84,7 +85,9 @@ export function TabBar({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  label: { letterSpacing: -0.3 },
   bar: {
+    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,

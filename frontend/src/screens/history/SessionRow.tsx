@@ -106,4 +106,4 @@ export function BookSessionRow({
   );
 }
 
-const styles = StyleSheet.create({ pill: { maxWidth: 104 } });
+const styles = StyleSheet.create({ pill: { maxWidth: '42%' } });

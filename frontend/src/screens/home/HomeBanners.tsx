@@ -6,7 +6,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BlockingBanner } from '../../components/BlockingBanner';
-import { OpenSessionBanner } from '../../components/OpenSessionBanner';
 import { useAppState } from '../../hooks/useApp';
 import { selectBlockingState } from '../../store/blocking';
 import {
@@ -55,7 +54,6 @@ export function HomeBanners(): ReactElement {
   );
   return (
     <>
-      <OpenSessionBanner />
       {hasUnblockFailed && <BlockingBanner />}
       <FirstSyncBanner />
       <UnreadableRecordsBanner />

@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Flex';
 import { IconButton } from '../../components/IconButton';
+import { OpenSessionBanner } from '../../components/OpenSessionBanner';
 import { PillButton } from '../../components/Pill';
 import { ScrollScreen } from '../../components/Screen';
 import { useAppState } from '../../hooks/useApp';
@@ -45,7 +46,15 @@ function HomeHeader(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   return (
-    <ScrollScreen hasTabBar header={<HomeHeader />}>
+    <ScrollScreen
+      hasTabBar
+      header={
+        <>
+          <HomeHeader />
+          <OpenSessionBanner />
+        </>
+      }
+    >
       <HomeBanners />
       <TodayOverview />
       <CurrentBookCard />

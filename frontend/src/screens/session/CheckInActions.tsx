@@ -57,7 +57,7 @@ export function CheckInActions({
           Enter how far you read to get your score.
         </Caption>
       )}
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" wrap>
         <Button
           fill
           variant={canSave ? 'secondary' : 'primary'}
