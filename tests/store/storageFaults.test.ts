@@ -1,3 +1,8 @@
+import {
+  buildNote,
+  buildReview,
+  buildSession,
+} from '@reading-focus/domain/testing/recordBuilders';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deleteBook } from '../../frontend/src/store/books';
@@ -12,11 +17,6 @@ import {
   endSessionEarly,
   unlockInEmergency,
 } from '../../frontend/src/store/session';
-import {
-  buildNote,
-  buildReview,
-  buildSession,
-} from '@reading-focus/domain/testing/recordBuilders';
 import {
   fillDraft,
   getBookId,
@@ -60,8 +60,10 @@ function getSnapshot(phone: TestPhone) {
   };
 }
 
+/** Without Home's cache, which a launch writes. */
 async function countStoredKeys(phone: TestPhone) {
-  return (await phone.openStore('guest').getAllKeys()).length;
+  const keys = await phone.openStore('guest').getAllKeys();
+  return keys.filter(key => key !== 'homeCache').length;
 }
 
 function injectFault(
