@@ -55,6 +55,19 @@ test("a guest's purchase is mirrored after sign-in", async () => {
   assert.equal(user.isPremium, true);
 });
 
+test("an account's purchase reaches the server before it lifts a limit", async () => {
+  const phone = await launchWithBook();
+  await signIn(phone.app, 'apple');
+  await waitUntilIdle();
+  let wasPremiumAtRequest;
+  phone.app.services.backend.mirrorSubscription = async () => {
+    wasPremiumAtRequest = selectIsPremium(phone.state);
+    return { isPremium: true };
+  };
+  await purchasePremium(phone.app);
+  assert.equal(wasPremiumAtRequest, false);
+});
+
 test('a session gets one ad, a restart included', async () => {
   const phone = await launchWithBook();
   const firstClaim = await claimAdSlot(phone.app, 'session');

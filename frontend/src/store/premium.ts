@@ -47,11 +47,12 @@ async function applyBillingStatus(
   app: AppContext,
   { isPremium, proof }: BillingStatus,
 ): Promise<void> {
+  // First, so that a rewrite that continues after the purchase finds the account premium.
+  await mirrorPurchase(app, proof).catch(() => {});
   app.store.setState({ hasStoreSubscription: isPremium });
-  await Promise.allSettled([
-    writeDeviceValues(app, { hasStoreSubscription: isPremium }),
-    mirrorPurchase(app, proof),
-  ]);
+  await writeDeviceValues(app, { hasStoreSubscription: isPremium }).catch(
+    () => {},
+  );
 }
 
 /** Learns of a subscription that was bought, or has lapsed, on another phone of the account. */
