@@ -76,3 +76,20 @@ test('a tap on the heatmap shows only that day', async ({ phone }) => {
   await expect(phone.getText(/of 20 min · target met$/)).toBeVisible();
   await expect(phone.getButton(/min · pages/)).toHaveCount(1);
 });
+
+test('the heatmap scrolls back to the first year of reading', async ({
+  phone,
+}) => {
+  await loadLibrary(phone, 'Five years');
+  await phone.tapTab('History');
+  const earlyDate = new Date(
+    Date.now() - 1_800 * 86_400_000,
+  ).toLocaleDateString('sv');
+  await phone.page
+    .getByTestId(/^heatmap-/)
+    .first()
+    .hover();
+  await phone.page.mouse.wheel(-10_000, 0);
+
+  await expect(phone.page.getByTestId(`heatmap-${earlyDate}`)).toBeInViewport();
+});

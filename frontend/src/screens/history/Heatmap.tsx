@@ -14,6 +14,7 @@ import { MAX_CONTENT_WIDTH } from '../../theme/layout';
 import { CELL_SIZE, HeatmapWeek, MONTH_LABEL_HEIGHT } from './HeatmapWeek';
 
 const WEEKDAY_LABELS = ['Mon', '', 'Wed', '', 'Fri', '', 'Sun'];
+/** The screen's and the card's padding, and the weekday labels. */
 const HORIZONTAL_INSET = 100;
 
 interface HeatmapProps {
@@ -34,7 +35,7 @@ export function Heatmap({
   const today = useAppState(state => state.today);
   const gridWidth =
     Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - HORIZONTAL_INSET;
-  const visibleWeekCount = Math.ceil(gridWidth / CELL_SIZE);
+  const visibleWeekCount = Math.floor(gridWidth / CELL_SIZE);
   const [scrolledWeekCount, setScrolledWeekCount] = useState(0);
   const weekOffsets = useMemo(
     () =>
@@ -60,7 +61,7 @@ export function Heatmap({
           )}
         </Caption>
       </Row>
-      <Row aria-hidden gap="xs" align="stretch">
+      <Row aria-hidden justify="space-between" align="stretch">
         <View style={styles.weekdays}>
           {WEEKDAY_LABELS.map((label, index) => (
             <Text
@@ -79,6 +80,8 @@ export function Heatmap({
           inverted
           tabIndex={-1}
           showsHorizontalScrollIndicator={false}
+          style={{ maxWidth: visibleWeekCount * CELL_SIZE }}
+          snapToInterval={CELL_SIZE}
           data={weekOffsets}
           extraData={selectedDate}
           initialNumToRender={visibleWeekCount}
