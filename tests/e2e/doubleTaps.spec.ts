@@ -14,7 +14,12 @@ import { Phone } from './support/phone';
 
 /** The second tap lands on whatever the first one put in that position. */
 async function doubleTap(phone: Phone, name: string | RegExp): Promise<void> {
+  const { page } = phone;
+  await phone.getButton(name).click({ trial: true });
+  // Paused, so that a slow machine cannot stretch the gap into two separate taps.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 30_000));
   await phone.getButton(name).dblclick({ delay: 40 });
+  await page.clock.resume();
 }
 
 test('Save book adds one book', async ({ phone }) => {

@@ -42,8 +42,7 @@ test('a remembered takeaway comes back after three days', async ({ phone }) => {
   await keepTakeawayForOneDay(phone);
   await phone.tapButtons('Reveal', 'Remembered', 'Done');
   await phone.advanceClock('+1 day', '+1 day');
-  await phone.page.reload();
-  await phone.getButton('Settings').waitFor();
+  await phone.page.clock.runFor(2_000);
   await expect(phone.getButton(/to recall/)).toHaveCount(0);
   await phone.advanceClock('+1 day');
 

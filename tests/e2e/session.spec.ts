@@ -7,6 +7,7 @@ import {
   leaveSummary,
   lockOneApp,
   NOTE,
+  relaunchAfterWrites,
   startSession,
 } from './support/flows';
 
@@ -33,7 +34,7 @@ test('a reload during check-in keeps the draft and its score', async ({
   await phone.tapButtons('Score');
   await expect(phone.getButton('Save')).toBeEnabled();
   await phone.tapButtons('Back');
-  await phone.page.reload();
+  await relaunchAfterWrites(phone);
 
   await expect(phone.getField('Your note')).toHaveValue(NOTE);
   await expect(phone.getField('Page reached')).toHaveValue('40');

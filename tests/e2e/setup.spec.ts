@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { enterAsGuest } from './support/flows';
+import { enterAsGuest, relaunchAfterWrites } from './support/flows';
 
 test('onboarding sets up a book, locked apps and a target', async ({
   phone,
@@ -27,7 +27,7 @@ test('onboarding sets up a book, locked apps and a target', async ({
 
 test('onboarding is shown once', async ({ phone }) => {
   await enterAsGuest(phone);
-  await phone.page.reload();
+  await relaunchAfterWrites(phone);
 
   await expect(phone.getButton('Add your first book')).toBeVisible();
 });

@@ -136,6 +136,16 @@ export async function leaveSummary(phone: Phone): Promise<void> {
   await phone.tapButtons('Done', 'Close ad');
 }
 
+/** From Home. Writes run in order, so once a later one shows, the earlier ones are stored. */
+export async function relaunchAfterWrites(phone: Phone): Promise<void> {
+  await phone.tapButtons('Settings');
+  await phone.getControl('switch', 'Haptics').click();
+  await phone.page
+    .getByRole('switch', { name: 'Haptics', checked: false })
+    .waitFor();
+  await phone.page.reload();
+}
+
 export async function swipeLeft(row: Locator): Promise<void> {
   const { mouse } = row.page();
   await row.hover();
