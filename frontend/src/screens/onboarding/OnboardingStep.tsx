@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Flex';
 import { IconButton } from '../../components/IconButton';
@@ -38,16 +38,16 @@ export function OnboardingStep({
 
   useFocusEffect(
     useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          if (canGoBack) {
+      if (canGoBack && Platform.OS === 'android') {
+        const subscription = BackHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
             onBack();
-          }
-          return canGoBack;
-        },
-      );
-      return () => subscription.remove();
+            return true;
+          },
+        );
+        return () => subscription.remove();
+      }
     }, [canGoBack, onBack]),
   );
 
