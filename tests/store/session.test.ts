@@ -22,6 +22,7 @@ import {
   NOTE,
   startReading,
 } from './support/scenarios';
+import { waitUntilIdle } from './support/testPhone';
 
 async function launchWithNoUnlocksLeft() {
   const phone = await launchWithBook();
@@ -95,4 +96,14 @@ test('a target raised today does not apply to a session left open since yesterda
   await saveReadingTarget(phone.app, { dailyTargetMin: 60, windows: [] });
   await saveCheckIn(phone.app);
   assert.equal(selectStreak(phone.state).current, 1);
+});
+
+test("a new target reaches today's open session despite a kill", async () => {
+  const phone = await launchWithSession();
+  phone.interceptCall = ({ method, args }) =>
+    method === 'setMany' && 'openSession' in args[0] && phone.killApp();
+  void saveReadingTarget(phone.app, { dailyTargetMin: 45, windows: [] });
+  await waitUntilIdle();
+  await phone.launchApp();
+  assert.equal(phone.state.openSession.dailyTargetMin, 45);
 });

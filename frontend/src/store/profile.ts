@@ -4,6 +4,8 @@ import {
   isSessionOpen,
   transitionSession,
 } from '@reading-focus/domain/session';
+import { getSettings } from '@reading-focus/domain/settings';
+import { getLocalDate } from '@reading-focus/domain/time';
 import { writeEntries } from '../services/storage/entry';
 import {
   readRecords,
@@ -33,9 +35,14 @@ function resumeSession(
   if (!openSession || !book || !isSessionOpen(openSession)) {
     return { openSession: null, checkInDraft: null };
   }
+  // The process may have died between storing a new target and applying it to the session.
+  const { dailyTargetMin } =
+    openSession.localDate === getLocalDate(now)
+      ? getSettings(library)
+      : openSession;
   // The reply to a score request died with the process.
   const idleSession = transitionSession(
-    openSession,
+    { ...openSession, dailyTargetMin },
     { type: 'finishScoring' },
     now,
   );
