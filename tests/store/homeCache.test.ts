@@ -95,3 +95,15 @@ test('a cache that names a deleted book is ignored', async context => {
   await startLaunch(phone);
   assert.equal(phone.state.loadStatus, 'loading');
 });
+
+test('a Start that waits for a read that fails blocks nothing', async context => {
+  const phone = await launchWithCache(context);
+  const completeLaunch = await startLaunch(phone);
+  const start = startSession(phone.app, getBookId(phone), 10);
+  context.mock.method(phone.openStore('guest'), 'getMany', async () => {
+    throw new Error('Injected read failure');
+  });
+  await Promise.all([start, completeLaunch()]);
+  assert.equal(phone.state.loadStatus, 'failed');
+  assert.equal(phone.isBlocked, false);
+});

@@ -2,6 +2,7 @@ import { getLocalDate } from '@reading-focus/domain/time';
 import type { Unsubscribe } from '../services/device/common';
 import { readValues } from '../services/storage/storedValues';
 import type { AppContext } from './appContext';
+import { createInitialState } from './appState';
 import { reconcileBlocking } from './blocking';
 import { readHomeState, watchHomeCache } from './homeCache';
 import { deviceValuesSchema } from './persistedValues';
@@ -39,7 +40,11 @@ export async function loadApp(app: AppContext): Promise<void> {
         loadStatus: 'ready',
       });
     } catch {
-      app.store.setState({ loadStatus: 'failed' });
+      // Without an identity, a write that Home queued during the read does nothing.
+      app.store.setState({
+        ...createInitialState(app.services.clock.getCurrentTime()),
+        loadStatus: 'failed',
+      });
     }
   });
   await reconcileBlocking(app);
