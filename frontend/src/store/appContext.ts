@@ -9,6 +9,8 @@ export interface AppContext {
   store: StoreApi<AppState>;
   /** Each mutex runs its operations one at a time, in call order. */
   mutexes: Record<'storage' | 'blocking' | 'reminders' | 'sync', Mutex>;
+  /** The sync that waits for its mutex. */
+  queuedSync: Promise<void> | null;
 }
 
 export function createAppContext(services: AppServices): AppContext {
@@ -23,5 +25,6 @@ export function createAppContext(services: AppServices): AppContext {
       reminders: new Mutex(),
       sync: new Mutex(),
     },
+    queuedSync: null,
   };
 }

@@ -91,9 +91,13 @@ async function runSync(app: AppContext): Promise<void> {
   }
 }
 
-/** Runs a sync once any earlier run has ended. It never rejects; a failure shows in `syncActivity`. */
+/**
+ * Runs a sync once any earlier run has ended. Calls made before it starts share it.
+ * It never rejects; a failure shows in `syncActivity`.
+ */
 export function syncNow(app: AppContext): Promise<void> {
-  return app.mutexes.sync.runExclusive(async () => {
+  app.queuedSync ??= app.mutexes.sync.runExclusive(async () => {
+    app.queuedSync = null;
     const state = app.store.getState();
     if (!selectUserId(state) && !state.linkingUser) {
       return;
@@ -106,4 +110,5 @@ export function syncNow(app: AppContext): Promise<void> {
       app.store.setState({ syncActivity: 'failed' });
     }
   });
+  return app.queuedSync;
 }
