@@ -60,11 +60,16 @@ export function listReadingBooks(books: Iterable<Book>): Book[] {
   );
 }
 
+/** Equal for two spellings of one category. */
+export function getCategoryKey(category: string): string {
+  return category.normalize('NFKC').trim().toLowerCase();
+}
+
 /** Groups by category whatever its case, under the first spelling used. Alphabetical, with no category last. */
 export function groupByCategory(books: Iterable<Book>): CategoryGroup[] {
   const groups = groupItems(
     sortNewestFirst(books, book => book.createdAt),
-    book => book.category.normalize('NFKC').trim().toLowerCase(),
+    book => getCategoryKey(book.category),
   );
   return [...groups.values()]
     .map(group => ({

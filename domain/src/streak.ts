@@ -47,6 +47,19 @@ export function isDayQualified(days: ReadingDays, date: LocalDate): boolean {
   );
 }
 
+/** Yesterday's run stays alive for as long as today can still qualify. */
+export function isStreakAlive(
+  days: ReadingDays,
+  lastQualifiedDate: LocalDate | null,
+  today: LocalDate,
+): boolean {
+  const earliestLiveDate = addDays(
+    today,
+    days.get(today)?.hasEmergencyUnlock ? 1 : -1,
+  );
+  return lastQualifiedDate !== null && lastQualifiedDate >= earliestLiveDate;
+}
+
 export function getStreak(days: ReadingDays, today: LocalDate): Streak {
   // After a flight across the date line, the last reading day can be tomorrow. Later dates come from a wrong clock.
   const tomorrow = addDays(today, 1);
@@ -66,11 +79,6 @@ export function getStreak(days: ReadingDays, today: LocalDate): Streak {
     lastQualifiedDate = date;
   }
 
-  // Yesterday's run stays alive for as long as today can still qualify.
-  const earliestLiveDate = days.get(today)?.hasEmergencyUnlock
-    ? tomorrow
-    : addDays(today, -1);
-  const isAlive =
-    lastQualifiedDate !== null && lastQualifiedDate >= earliestLiveDate;
+  const isAlive = isStreakAlive(days, lastQualifiedDate, today);
   return { current: isAlive ? runLength : 0, longest, lastQualifiedDate };
 }

@@ -1,18 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useAction } from '../hooks/useAction';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {
   title: string;
-  description: string;
+  description?: string;
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => Promise<unknown>;
   /** Called after a cancel, and once `onConfirm` has settled. */
   onClose: () => void;
-  /** Shown above the buttons. */
-  children?: ReactNode;
 }
 
 /** Confirms an action that cannot be undone. */
@@ -20,13 +18,11 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
-  children,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
   const confirmation = useAction(() => onConfirm().finally(sheet.onClose));
   return (
     <Sheet {...sheet}>
-      {children}
       <Button
         variant="destructive"
         label={confirmLabel}

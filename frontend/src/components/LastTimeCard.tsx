@@ -1,7 +1,7 @@
 import { getDisplayText } from '@reading-focus/domain/notes';
 import { useState, type ReactElement } from 'react';
 import { useAppState } from '../hooks/useApp';
-import { selectPreviousNote } from '../store/selectors';
+import { selectHasOpenSession, selectPreviousNote } from '../store/selectors';
 import { Card } from './Card';
 import { HapticPressable } from './HapticPressable';
 import { SectionLabel, Text } from './Text';
@@ -15,7 +15,7 @@ export function LastTimeCard({
   bookId: string;
 }): ReactElement | null {
   const note = useAppState(state => selectPreviousNote(state, bookId));
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (!note || hasOpenSession) {

@@ -1,3 +1,4 @@
+import { truncateText } from '@reading-focus/domain/text';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
@@ -13,7 +14,7 @@ function sanitizeFileName(name: string): string {
   const { name: baseName, ext } = Paths.parse(
     name.replace(RESERVED_CHARACTERS, '-'),
   );
-  return [...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('') + ext;
+  return truncateText(baseName, MAX_BASE_NAME_LENGTH) + ext;
 }
 
 /** The receiving app may read a file after the sheet closes, so each export removes the previous one. */

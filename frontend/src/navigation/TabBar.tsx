@@ -11,6 +11,7 @@ import { HapticPressable } from '../components/HapticPressable';
 import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useApp, useAppState } from '../hooks/useApp';
+import { selectHasOpenSession } from '../store/selectors';
 import { radius, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/themeContext';
 import { createReadingAction } from './readingRoute';
@@ -24,7 +25,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const app = useApp();
   const styles = useStyles();
-  const hasOpenSession = useAppState(({ openSession }) => openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
 
   useTabPreloading(navigation);
 

@@ -1,5 +1,6 @@
 import { windowSlotSchema } from '@reading-focus/domain/records';
-import { addDays, type LocalDate } from '@reading-focus/domain/time';
+import { isStreakAlive } from '@reading-focus/domain/streak';
+import type { LocalDate } from '@reading-focus/domain/time';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '../services/device/common';
 import { readRecords } from '../services/storage/storedRecords';
@@ -68,12 +69,12 @@ function getCachedTotals(
   today: LocalDate,
 ): AppState['cachedTotals'] {
   const { current, longest, lastQualifiedDate } = cache;
-  const isStreakAlive =
-    lastQualifiedDate !== null && lastQualifiedDate >= addDays(today, -1);
+  // `current` already reflects every session, so only the passing of days can end the streak.
+  const isAlive = isStreakAlive(new Map(), lastQualifiedDate, today);
   return {
     todayMinutes: cache.date === today ? cache.minutes : 0,
     streak: {
-      current: isStreakAlive ? current : 0,
+      current: isAlive ? current : 0,
       longest,
       lastQualifiedDate,
     },

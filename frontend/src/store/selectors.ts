@@ -66,6 +66,10 @@ const memoized = {
   listWindows: memoizeOne(listWindows),
 };
 
+export function selectHasOpenSession(state: AppState): boolean {
+  return state.openSession !== null;
+}
+
 export function selectDailyTarget(state: AppState): number {
   return getSettings(state.library).dailyTargetMin;
 }

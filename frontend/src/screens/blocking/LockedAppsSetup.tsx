@@ -26,6 +26,7 @@ import type {
 import type { PermissionStatus } from '../../services/device/common';
 import type { AppState } from '../../store/appState';
 import { saveSelection, selectBlockingState } from '../../store/blocking';
+import { selectHasOpenSession } from '../../store/selectors';
 import { formatSelection } from '../../utils/format';
 
 type Purpose = AppPickerProps['purpose'];
@@ -75,7 +76,7 @@ export function LockedAppsSetup(): ReactElement {
   const { ensurePermission } = useBlockingPermission();
   const blockedSelection = useAppState(state => state.blockedSelection);
   const allowedSelection = useAppState(state => state.allowedSelection);
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   const hasBlockingFault = useAppState(selectHasBlockingFault);
   const [picker, setPicker] = useState<Omit<AppPickerProps, 'onClose'> | null>(
     null,

@@ -10,6 +10,7 @@ import { LastTimeCard } from '../../components/LastTimeCard';
 import { SectionLabel, Text } from '../../components/Text';
 import { useAppState } from '../../hooks/useApp';
 import {
+  selectHasOpenSession,
   selectReadingBooks,
   selectSuggestedMinutes,
 } from '../../store/selectors';
@@ -40,7 +41,7 @@ export function CurrentBookCard(): ReactElement {
   const navigation = useNavigation();
   const book = useAppState(state => selectReadingBooks(state)[0]);
   const suggestedMinutes = useAppState(selectSuggestedMinutes);
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   if (!book) {
     return <NoBookCard />;
   }

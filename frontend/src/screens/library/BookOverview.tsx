@@ -15,13 +15,17 @@ import { StatTiles } from '../../components/StatTiles';
 import { Caption, Text } from '../../components/Text';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { restartBook, selectIsBookInSession } from '../../store/books';
-import { selectBookSessions, selectDailyTarget } from '../../store/selectors';
+import {
+  selectBookSessions,
+  selectDailyTarget,
+  selectHasOpenSession,
+} from '../../store/selectors';
 import {
   formatDuration,
   formatShortDate,
   joinDetails,
 } from '../../utils/format';
-import { FORMAT_LABELS, STATUS_LABELS } from './bookLabels';
+import { FORMAT_LABELS, formatStatus } from './bookLabels';
 import { FinishBookBanner } from './FinishBookBanner';
 import { UpdateProgressSheet } from './UpdateProgressSheet';
 import { useBookActions } from './useBookActions';
@@ -29,7 +33,7 @@ import { useBookActions } from './useBookActions';
 const LONG_TITLE_LENGTH = 24;
 
 function BookHeading({ book }: { book: Book }): ReactElement {
-  const status = book.status === 'reading' ? '' : STATUS_LABELS[book.status];
+  const status = formatStatus(book);
   return (
     <Row gap="lg">
       <BookCover book={book} width={96} />
@@ -59,7 +63,7 @@ function BookHeading({ book }: { book: Book }): ReactElement {
 function PrimaryAction({ book }: { book: Book }): ReactElement {
   const app = useApp();
   const navigation = useNavigation();
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   const { toggleArchived } = useBookActions();
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
 

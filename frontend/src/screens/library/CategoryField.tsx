@@ -1,4 +1,7 @@
-import type { CategoryGroup } from '@reading-focus/domain/books';
+import {
+  getCategoryKey,
+  type CategoryGroup,
+} from '@reading-focus/domain/books';
 import type { ReactElement } from 'react';
 import { Column } from '../../components/Flex';
 import { PillChoice } from '../../components/Pill';
@@ -17,7 +20,9 @@ function listSuggestions(groups: CategoryGroup[]): string[] {
     .filter(Boolean);
   const unusedCategories = COMMON_CATEGORIES.filter(
     common =>
-      !usedCategories.some(used => used.toLowerCase() === common.toLowerCase()),
+      !usedCategories.some(
+        used => getCategoryKey(used) === getCategoryKey(common),
+      ),
   );
   return [...usedCategories, ...unusedCategories].slice(
     0,

@@ -18,7 +18,7 @@ import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { useColors } from '../../theme/themeContext';
 import { joinDetails } from '../../utils/format';
-import { STATUS_LABELS } from './bookLabels';
+import { formatStatus } from './bookLabels';
 import { useBookActions } from './useBookActions';
 
 interface SwipeActionProps {
@@ -100,7 +100,7 @@ export const LibraryRow = memo(function LibraryRow({
     }
   }
 
-  const status = book.status === 'reading' ? '' : STATUS_LABELS[book.status];
+  const status = formatStatus(book);
   return (
     <>
       <Swipeable

@@ -1,4 +1,8 @@
-import type { BookFormat, BookStatus } from '@reading-focus/domain/records';
+import type {
+  Book,
+  BookFormat,
+  BookStatus,
+} from '@reading-focus/domain/records';
 
 export const FORMAT_LABELS: Record<BookFormat, string> = {
   paperback: 'Paperback',
@@ -12,3 +16,8 @@ export const STATUS_LABELS: Record<BookStatus, string> = {
   finished: 'Finished',
   archived: 'Archived',
 };
+
+/** Empty for a book that is being read, which needs no mark. */
+export function formatStatus({ status }: Book): string {
+  return status === 'reading' ? '' : STATUS_LABELS[status];
+}

@@ -6,27 +6,23 @@ import {
 } from '@reading-focus/domain/bookForm';
 import { useState } from 'react';
 import { showToast } from '../../components/Toast';
+import { useFormValues, type FormValues } from '../../hooks/useFormValues';
 
-export interface BookFormState {
-  values: BookForm;
+export interface BookFormState extends FormValues<BookForm> {
   /** Empty until the first `validate`, so that an untouched form shows none. */
   errors: BookFormErrors;
-  hasChanges: boolean;
-  updateValues: (values: Partial<BookForm>) => void;
+
   /** Null when a field is invalid. */
   validate: () => BookDetails | null;
 }
 
 export function useBookForm(initialValues: BookForm): BookFormState {
-  const [values, setValues] = useState(initialValues);
+  const form = useFormValues(initialValues);
   const [isShowingErrors, setIsShowingErrors] = useState(false);
-  const { details, errors } = parseBookForm(values);
+  const { details, errors } = parseBookForm(form.values);
   return {
-    values,
+    ...form,
     errors: isShowingErrors ? errors : {},
-    hasChanges: JSON.stringify(values) !== JSON.stringify(initialValues),
-    updateValues: changedValues =>
-      setValues(previous => ({ ...previous, ...changedValues })),
     validate() {
       setIsShowingErrors(true);
       if (!details) {

@@ -4,7 +4,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { shallow } from 'zustand/vanilla/shallow';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Flex';
@@ -22,6 +21,7 @@ import { showToast } from '../../components/Toast';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useFormValues } from '../../hooks/useFormValues';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useScrollToReply } from '../../hooks/useScrollToReply';
 import { useSummary } from '../../hooks/useSummary';
@@ -49,21 +49,19 @@ export function NoteEditorScreen({
     text: original?.text ?? '',
     aiSummary: original?.aiSummary ?? null,
   };
-  const [fields, setFields] = useState(initialFields);
+  const {
+    values: fields,
+    updateValues: updateFields,
+    hasChanges,
+  } = useFormValues(initialFields);
   const [suggestedSummary, setSuggestedSummary] = useState<string | null>(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const { discardSheet, allowLeaving } = useDiscardPrompt(
-    !shallow(fields, initialFields),
-  );
+  const { discardSheet, allowLeaving } = useDiscardPrompt(hasChanges);
   const openPaywall = usePaywall('summaryLimit');
   const rewrite = useSummary(setSuggestedSummary);
   const scrollRef = useScrollToReply(rewrite.isPending);
   const isValid = noteTextSchema.safeParse(fields.text).success;
   const summaryText = suggestedSummary ?? fields.aiSummary;
-
-  function updateFields(changedFields: Partial<NoteFields>): void {
-    setFields(previous => ({ ...previous, ...changedFields }));
-  }
 
   function handleSummaryChange(summary: Summary | null): void {
     setSuggestedSummary(null);

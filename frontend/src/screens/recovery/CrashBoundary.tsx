@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollScreen } from '../../components/Screen';
 import { useApp, useAppState } from '../../hooks/useApp';
+import { selectHasOpenSession } from '../../store/selectors';
 import { abandonSession } from '../../store/session';
 
 interface RestartOptions {
@@ -20,7 +21,7 @@ function CrashScreen({
   onRestart,
 }: CrashScreenProps): ReactElement {
   const app = useApp();
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   return (
     <ScrollScreen
       footer={

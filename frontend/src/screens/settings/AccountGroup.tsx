@@ -11,6 +11,7 @@ import { Caption, SectionLabel, Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { signOut } from '../../store/account';
+import { selectHasOpenSession } from '../../store/selectors';
 import { syncNow } from '../../store/sync';
 import { formatCount } from '../../utils/format';
 import { SignInButtons } from '../auth/SignInButtons';
@@ -22,7 +23,7 @@ const PROVIDER_LABELS: Record<AuthProvider, string> = {
 };
 
 function GuestCard(): ReactElement {
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   return (
     <Column gap="sm">
       <SectionLabel>Account</SectionLabel>
@@ -46,7 +47,7 @@ function GuestCard(): ReactElement {
 
 function SignOutRow(): ReactElement {
   const app = useApp();
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   const [unsentCount, setUnsentCount] = useState(0);
   const signingOut = useAction(async () => {
     await syncNow(app);
@@ -82,7 +83,7 @@ function SignOutRow(): ReactElement {
 
 export function AccountGroup(): ReactElement {
   const identity = useAppState(state => state.identity);
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   if (identity?.type !== 'account') {
     return <GuestCard />;
   }

@@ -16,6 +16,7 @@ import {
   restoreBackup,
   type RestoreResult,
 } from '../../store/backup';
+import { selectHasOpenSession } from '../../store/selectors';
 
 type RefusalCause = Extract<RestoreResult, { outcome: 'refused' }>['cause'];
 
@@ -116,7 +117,7 @@ function ErasureRow({ disabled }: { disabled: boolean }): ReactElement {
 
 export function DataGroup(): ReactElement {
   const app = useApp();
-  const hasOpenSession = useAppState(state => state.openSession !== null);
+  const hasOpenSession = useAppState(selectHasOpenSession);
   const exporting = useAction(() => exportBackup(app));
   return (
     <SettingsGroup

@@ -2,6 +2,7 @@ import { getWindowError } from '@reading-focus/domain/readingWindows';
 import type { ReadingWindow } from '@reading-focus/domain/records';
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp';
+import { useFormValues, type FormValues } from '../../hooks/useFormValues';
 import type { AppState } from '../../store/appState';
 import { requestNotificationPermission } from '../../store/reminders';
 import { selectDailyTarget, selectWindows } from '../../store/selectors';
@@ -14,11 +15,8 @@ interface ReadingTargetValues {
   isCheckInReminderEnabled: boolean;
 }
 
-export interface ReadingTargetForm {
-  values: ReadingTargetValues;
-  hasChanges: boolean;
+export interface ReadingTargetForm extends FormValues<ReadingTargetValues> {
   isValid: boolean;
-  updateValues: (values: Partial<ReadingTargetValues>) => void;
   /** Stores the changes, and asks for notification permission if a reminder needs it. */
   saveValues: () => Promise<void>;
 }
@@ -35,8 +33,8 @@ function selectValues(state: AppState): ReadingTargetValues {
 export function useReadingTargetForm(): ReadingTargetForm {
   const app = useApp();
   const [initialValues] = useState(() => selectValues(app.store.getState()));
-  const [values, setValues] = useState(initialValues);
-  const { dailyTargetMin, windows, ...reminders } = values;
+  const form = useFormValues(initialValues);
+  const { dailyTargetMin, windows, ...reminders } = form.values;
 
   async function saveValues(): Promise<void> {
     await saveReadingTarget(app, {
@@ -59,11 +57,8 @@ export function useReadingTargetForm(): ReadingTargetForm {
   }
 
   return {
-    values,
-    hasChanges: JSON.stringify(values) !== JSON.stringify(initialValues),
+    ...form,
     isValid: windows.every(window => !getWindowError(window, windows)),
-    updateValues: changedValues =>
-      setValues(previous => ({ ...previous, ...changedValues })),
     saveValues,
   };
 }

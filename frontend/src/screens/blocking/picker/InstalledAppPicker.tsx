@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
-import { Sheet } from '../../../components/Sheet';
 import type { AppPickerProps } from '../../../services/device/appBlocker';
 import { AppList } from './AppList';
 import { AppsPlaceholder } from './AppsPlaceholder';
@@ -113,21 +113,13 @@ export function InstalledAppPicker({
         {renderTab()}
       </Screen>
       {isConfirmingDiscard && (
-        <Sheet
+        <ConfirmSheet
           title="Discard your changes?"
+          confirmLabel="Discard"
+          cancelLabel="Keep choosing"
+          onConfirm={async () => onClose(initialSelection)}
           onClose={() => setIsConfirmingDiscard(false)}
-        >
-          <Button
-            label="Discard"
-            variant="destructive"
-            onPress={() => onClose(initialSelection)}
-          />
-          <Button
-            label="Keep choosing"
-            variant="secondary"
-            onPress={() => setIsConfirmingDiscard(false)}
-          />
-        </Sheet>
+        />
       )}
     </Modal>
   );
