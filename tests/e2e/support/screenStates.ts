@@ -59,6 +59,7 @@ const openActiveSession = chainSteps(
   lockOneApp,
   /^Start session/,
   'Start reading',
+  waitForText('End early'),
 );
 const openCheckIn = chainSteps(
   openActiveSession,
