@@ -14,18 +14,15 @@ export function selectIsLimitLifted(
     : selectIsPremium(state);
 }
 
-/** Returns a function that opens the Paywall, and calls `retry` if the limit is lifted when the user comes back. */
-export function usePaywall(reason: PaywallReason): (retry: () => void) => void {
+/** Returns a function that opens the Paywall, and resolves with whether the limit is lifted when the user comes back. */
+export function usePaywall(reason: PaywallReason): () => Promise<boolean> {
   const app = useApp();
   const navigation = useNavigation();
   const runOnReturn = useOnReturn();
 
-  return retry => {
-    runOnReturn(() => {
-      if (selectIsLimitLifted(app.store.getState(), reason)) {
-        retry();
-      }
-    });
+  return async () => {
     navigation.navigate('Paywall', { reason });
+    await new Promise<void>(runOnReturn);
+    return selectIsLimitLifted(app.store.getState(), reason);
   };
 }

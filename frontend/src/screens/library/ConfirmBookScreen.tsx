@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Flex';
 import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useAction';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { usePaywall } from '../../hooks/usePaywall';
@@ -65,16 +65,17 @@ export function ConfirmBookScreen({
     }
   }
 
-  const saving: Action<[]> = useAction(async () => {
+  const saving = useAction(async () => {
     const details = form.validate();
     if (!details || !navigation.isFocused()) {
       return;
     }
-    const bookId = await addBook(app, details, { isbn, coverUrl });
+    let bookId = await addBook(app, details, { isbn, coverUrl });
+    if (!bookId && (await openPaywall())) {
+      bookId = await addBook(app, details, { isbn, coverUrl });
+    }
     if (bookId) {
       openBookDetail(bookId);
-    } else {
-      openPaywall(saving.run);
     }
   });
 

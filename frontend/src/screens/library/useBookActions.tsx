@@ -2,7 +2,7 @@ import type { Book } from '@reading-focus/domain/records';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showToast } from '../../components/Toast';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { usePaywall } from '../../hooks/usePaywall';
 import {
@@ -41,11 +41,15 @@ export function useBookActions(onDeleted?: () => void): BookActions {
       ? showToast('Moved to your archive')
       : showOpenSessionToast(),
   );
-  const unarchiving: Action<[Book]> = useAction(async (book: Book) =>
-    (await unarchiveBook(app, book.id))
-      ? showToast('Back in your library')
-      : openPaywall(() => unarchiving.run(book)),
-  );
+  const unarchiving = useAction(async (book: Book) => {
+    let isUnarchived = await unarchiveBook(app, book.id);
+    if (!isUnarchived && (await openPaywall())) {
+      isUnarchived = await unarchiveBook(app, book.id);
+    }
+    if (isUnarchived) {
+      showToast('Back in your library');
+    }
+  });
 
   return {
     toggleArchived: book =>

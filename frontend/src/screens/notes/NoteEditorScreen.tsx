@@ -73,6 +73,12 @@ export function NoteEditorScreen({
     rewrite.run(fields.text);
   }
 
+  async function upgradeAndRewrite(): Promise<void> {
+    if (await openPaywall()) {
+      requestRewrite();
+    }
+  }
+
   function closeEditor(): void {
     allowLeaving();
     if (original) {
@@ -161,7 +167,7 @@ export function NoteEditorScreen({
       {rewrite.failure && (
         <SummaryFailureBanner
           failure={rewrite.failure}
-          onUpgrade={() => openPaywall(requestRewrite)}
+          onUpgrade={upgradeAndRewrite}
         />
       )}
       {original && isConfirmingDeletion && (
