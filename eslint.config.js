@@ -65,11 +65,8 @@ export default defineConfig(
     files: ['frontend/src/**', 'dev/app/**'].map(
       directory => `${directory}/*.{ts,tsx}`,
     ),
-    plugins: { 'react-hooks': reactHooks },
-    rules: {
-      'react-hooks/rules-of-hooks': 'error',
-      'react-hooks/exhaustive-deps': 'error',
-    },
+    extends: [reactHooks.configs.flat.recommended],
+    rules: { 'react-hooks/exhaustive-deps': 'error' },
   },
   restrictImports(['dev/**/*.{ts,tsx}'], forbidDirectories('tests', 'bench')),
   restrictImports(

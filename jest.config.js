@@ -14,7 +14,12 @@ const TRANSFORMED_PACKAGES = [
 function createProject(platform) {
   const babelOptions = {
     presets: ['babel-preset-expo'],
-    caller: { name: 'metro', bundler: 'metro', platform },
+    caller: {
+      name: 'metro',
+      bundler: 'metro',
+      platform,
+      supportsReactCompiler: true,
+    },
   };
   return {
     displayName: platform,

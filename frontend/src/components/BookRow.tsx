@@ -23,10 +23,11 @@ interface BookRowProps {
 export function BookRow({
   book,
   coverWidth,
-  subtitle = book.authors.join(', '),
+  subtitle,
   children,
   trailing,
 }: BookRowProps): ReactElement {
+  const caption = subtitle ?? book.authors.join(', ');
   return (
     <Row gap="md">
       <BookCover book={book} width={coverWidth} />
@@ -34,7 +35,7 @@ export function BookRow({
         <Text variant="title" numberOfLines={2}>
           {book.title}
         </Text>
-        {subtitle ? <Caption numberOfLines={2}>{subtitle}</Caption> : null}
+        {caption ? <Caption numberOfLines={2}>{caption}</Caption> : null}
         {children}
       </Column>
       {trailing}

@@ -18,6 +18,44 @@ import { createReadingAction } from './readingRoute';
 import type { TabParams } from './routes';
 import { useTabPreloading } from './useTabPreloading';
 
+interface TabButtonProps {
+  name: keyof TabParams;
+  label: string;
+  glyph: Glyph;
+  isSelected: boolean;
+  onSelect: (name: keyof TabParams) => void;
+}
+
+function TabButton({
+  name,
+  label,
+  glyph,
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <HapticPressable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon glyph={glyph} size={22} color={color} />
+      <Text
+        variant="labelSmall"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </HapticPressable>
+  );
+}
+
 export function TabBar({
   state,
   navigation,
@@ -34,26 +72,14 @@ export function TabBar({
     label: string,
     glyph: Glyph,
   ): ReactElement {
-    const isSelected = state.routes[state.index]?.name === name;
-    const color = isSelected ? 'primary' : 'textSecondary';
     return (
-      <HapticPressable
-        role="tab"
-        aria-selected={isSelected}
-        onPress={() => navigation.navigate(name)}
-        style={styles.tab}
-      >
-        <Icon glyph={glyph} size={22} color={color} />
-        <Text
-          variant="labelSmall"
-          color={color}
-          align="center"
-          maxFontSizeMultiplier={1.2}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </HapticPressable>
+      <TabButton
+        name={name}
+        label={label}
+        glyph={glyph}
+        isSelected={state.routes[state.index]?.name === name}
+        onSelect={navigation.navigate}
+      />
     );
   }
 

@@ -1,5 +1,6 @@
 import { decodeBlockRules } from '@reading-focus/domain/blockRules';
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -200,7 +201,7 @@ describe('cancelling', () => {
     pressControl('button', 'Cancel');
     expect(onClose).not.toHaveBeenCalled();
 
-    pressControl('button', 'Discard');
+    await act(async () => pressControl('button', 'Discard'));
     expect(onClose).toHaveBeenCalledWith(INSTAGRAM_SELECTION);
   });
 });

@@ -1,13 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {
-  useCallback,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
@@ -55,18 +49,18 @@ function formatOffer({
 
 function useOffer(): {
   offer: SubscriptionOffer | 'loading' | 'failed';
-  loadOffer: () => void;
+  reloadOffer: () => void;
 } {
   const { billing } = useApp().services;
   const [offer, setOffer] = useState<SubscriptionOffer | 'loading' | 'failed'>(
     'loading',
   );
-  const loadOffer = useCallback(() => {
-    setOffer('loading');
-    billing.getOffer().then(setOffer, () => setOffer('failed'));
-  }, [billing]);
-  useEffect(loadOffer, [loadOffer]);
-  return { offer, loadOffer };
+  useEffect(() => {
+    if (offer === 'loading') {
+      billing.getOffer().then(setOffer, () => setOffer('failed'));
+    }
+  }, [billing, offer]);
+  return { offer, reloadOffer: () => setOffer('loading') };
 }
 
 /** Buy and restore, with the store's price and the outcome of the last attempt. `alternative` is a free way to go on. */
@@ -76,7 +70,7 @@ export function PurchaseActions({
   alternative: ReactNode;
 }): ReactElement {
   const app = useApp();
-  const { offer, loadOffer } = useOffer();
+  const { offer, reloadOffer } = useOffer();
   const [notice, setNotice] = useState<keyof typeof NOTICES | null>(null);
   const showFailure = (): void => setNotice('failed');
   const purchase = useAction(
@@ -97,7 +91,7 @@ export function PurchaseActions({
         <Banner
           icon={WifiOff}
           title="Couldn't get the price from the store"
-          action={{ label: 'Retry', onPress: loadOffer }}
+          action={{ label: 'Retry', onPress: reloadOffer }}
         />
       ) : (
         <Button

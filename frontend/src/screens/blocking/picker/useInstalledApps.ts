@@ -1,5 +1,5 @@
 import type { InstalledApp } from '@reading-focus/domain/blockRules';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 interface InstalledAppsState {
   /** Sorted by label. Null until they have loaded. */
@@ -21,15 +21,14 @@ export function useInstalledApps(
   const [apps, setApps] = useState<InstalledApp[] | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
-  const reloadApps = useCallback(() => {
-    setHasFailed(false);
-    loadInstalledApps().then(
-      loadedApps => setApps(sortByLabel(loadedApps)),
-      () => setHasFailed(true),
-    );
-  }, [loadInstalledApps]);
+  useEffect(() => {
+    if (!hasFailed) {
+      loadInstalledApps().then(
+        loadedApps => setApps(sortByLabel(loadedApps)),
+        () => setHasFailed(true),
+      );
+    }
+  }, [hasFailed, loadInstalledApps]);
 
-  useEffect(reloadApps, [reloadApps]);
-
-  return { apps, hasFailed, reloadApps };
+  return { apps, hasFailed, reloadApps: () => setHasFailed(false) };
 }
