@@ -46,6 +46,13 @@ function getSearchTexts(note: Note): string[] {
   return searchTexts;
 }
 
+/** Does the slow part of the first `searchNotes` call in advance. */
+export function indexNotes(notes: Iterable<Note>): void {
+  for (const note of notes) {
+    getSearchTexts(note);
+  }
+}
+
 /** The notes that contain every word of `query`, ignoring case, accents and punctuation. Newest first. */
 export function searchNotes(notes: Iterable<Note>, query: string): Note[] {
   const normalizedQuery = normalizeSearchText(query);

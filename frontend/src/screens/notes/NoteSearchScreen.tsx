@@ -1,10 +1,9 @@
-import { searchNotes } from '@reading-focus/domain/notes';
+import { indexNotes, searchNotes } from '@reading-focus/domain/notes';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
-  memo,
   useDeferredValue,
-  useMemo,
+  useEffect,
   useState,
   type ReactElement,
 } from 'react';
@@ -17,18 +16,22 @@ import { useAppState } from '../../hooks/useApp';
 import { formatCount } from '../../utils/format';
 import { NoteRow } from './NoteRow';
 
-/** Memoized, so that a keystroke shows in the field before the search runs. */
-const SearchResults = memo(function SearchResults({
-  query,
-}: {
-  query: string;
-}): ReactElement {
+/** After the screen's first frame, and before the user can type. */
+const INDEX_DELAY_MS = 200;
+
+function SearchResults({ query }: { query: string }): ReactElement {
   const notes = useAppState(state => state.library.notes);
   const books = useAppState(state => state.library.books);
-  const matches = useMemo(
-    () => (query ? searchNotes(notes.values(), query) : []),
-    [notes, query],
-  );
+  const matches = query ? searchNotes(notes.values(), query) : [];
+
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => indexNotes(notes.values()),
+      INDEX_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [notes]);
+
   return (
     <GroupedList
       items={matches}
@@ -54,10 +57,11 @@ const SearchResults = memo(function SearchResults({
       }
     />
   );
-});
+}
 
 export function NoteSearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
+  // A keystroke shows in the field before the search runs.
   const deferredQuery = useDeferredValue(query.trim());
   return (
     <Screen
