@@ -91,8 +91,7 @@ export function AppNavigator({
       theme={theme}
       initialState={getInitialState(app.store.getState(), isSessionOnly)}
       onReady={trackCurrentRoute}
-      // Deferred, so that the request does not delay the new screen's first frame.
-      onStateChange={() => setTimeout(trackCurrentRoute)}
+      onStateChange={trackCurrentRoute}
     >
       <RootStack rootRouteName={rootRouteName} />
     </NavigationContainer>

@@ -26,6 +26,8 @@ import { createHttpTransport, type ApiRequest } from './httpTransport';
 const SYNC_TIMEOUT_MS = 60_000;
 /** Short, because the user waits for it and sign-out succeeds without it. */
 const LOGOUT_TIMEOUT_MS = 3_000;
+/** An event follows a tap, whose result is drawn first. */
+const EVENT_DELAY_MS = 400;
 
 interface HttpBackendClientOptions {
   baseUrl: string;
@@ -199,13 +201,15 @@ export function createHttpBackendClient({
     },
 
     // Without a token, so that the server cannot tie an event to an account.
-    sendEvent: body =>
-      sendRequest({
+    async sendEvent(body) {
+      await new Promise<void>(resolve => setTimeout(resolve, EVENT_DELAY_MS));
+      await sendRequest({
         method: 'POST',
         path: '/events',
         body,
         responseSchema: z.void(),
-      }),
+      });
+    },
 
     getLegalUrl: page => `${baseUrl.replace(/\/$/, '')}/legal/${page}`,
   };
