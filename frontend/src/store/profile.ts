@@ -69,18 +69,20 @@ export async function readProfile(
     profileStore,
     await profileStore.getAllKeys(),
   );
-  const { deletedKeys, ...recordState } = applyRecords(
+  const { library, pendingRecords, deletedKeys } = applyRecords(
     EMPTY_PROFILE,
     storedRecords.records,
   );
   await removeDeletedKeys(profileStore, deletedKeys);
   return {
     ...EMPTY_PROFILE,
-    ...recordState,
+    library,
+    // Every write copies the queue, and a guest needs none: linking queues the whole library.
+    pendingRecords: identity.type === 'guest' ? new Map() : pendingRecords,
     ...storedValues.values,
     ...resumeSession(
       storedValues.values,
-      recordState.library,
+      library,
       app.services.clock.getCurrentTime(),
     ),
     unreadableKeys: [
