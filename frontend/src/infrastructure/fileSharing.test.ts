@@ -22,18 +22,6 @@ test('shares a file with the given content', async () => {
   expect(await file.text()).toBe('# Notes');
 });
 
-test('replaces reserved characters in the file name', async () => {
-  const file = await shareFile('Either/Or?.md');
-
-  expect(file.name).toBe('Either-Or-.md');
-});
-
-test('shortens a name over 255 bytes and keeps its extension', async () => {
-  const file = await shareFile(`${'📚'.repeat(500)}.md`);
-
-  expect(file.name).toBe(`${'📚'.repeat(60)}.md`);
-});
-
 test('removes the previous export', async () => {
   const previousFile = await shareFile('Emma.md');
   await shareFile('Dune.md');

@@ -1,21 +1,7 @@
-import { truncateText } from '@reading-focus/domain/text';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
 import type { FileSharing } from '../services/device/fileSharing';
-
-/** Reserved in paths or file URLs. */
-const RESERVED_CHARACTERS = /[/\\:*?"<>|#%[\]\p{Cc}]/gu;
-/** File systems allow 255 bytes, and a code point takes up to four. */
-const MAX_BASE_NAME_LENGTH = 60;
-
-/** `name` can come from a book title. */
-function sanitizeFileName(name: string): string {
-  const { name: baseName, ext } = Paths.parse(
-    name.replace(RESERVED_CHARACTERS, '-'),
-  );
-  return truncateText(baseName, MAX_BASE_NAME_LENGTH) + ext;
-}
 
 /** The receiving app may read a file after the sheet closes, so each export removes the previous one. */
 function resetExportDirectory(): Directory {
@@ -29,7 +15,7 @@ function resetExportDirectory(): Directory {
 
 export const fileSharing: FileSharing = {
   async shareFile({ name, mimeType, content }) {
-    const file = new File(resetExportDirectory(), sanitizeFileName(name));
+    const file = new File(resetExportDirectory(), name);
     file.create();
     file.write(content);
     await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });

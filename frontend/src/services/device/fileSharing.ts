@@ -1,4 +1,5 @@
 export interface TextFile {
+  /** Used as it is: at most 255 bytes, with no character that is reserved in a path or URL. */
   name: string;
   mimeType: string;
   content: string;
