@@ -2,41 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/layout';
 import { Column } from './Flex';
-import { IconBadge, type Glyph, type Tone } from './Icon';
-import { Text } from './Text';
+import { IconHeading, type IconHeadingProps } from './IconHeading';
 
-interface EmptyStateProps {
-  icon: Glyph;
-  tone?: Tone;
-  title: string;
-  description: string;
+interface EmptyStateProps extends IconHeadingProps {
   /** The next step, as buttons. */
   children?: ReactNode;
 }
 
 export function EmptyState({
-  icon,
-  tone,
-  title,
-  description,
   children,
+  ...heading
 }: EmptyStateProps): ReactElement {
   return (
     <Column gap="lg" style={styles.container}>
-      <Column gap="sm" align="center">
-        <IconBadge glyph={icon} tone={tone} size="large" />
-        <Text
-          variant="headlineSmall"
-          role="heading"
-          align="center"
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {description}
-        </Text>
-      </Column>
+      <IconHeading {...heading} />
       {children && <Column gap="sm">{children}</Column>}
     </Column>
   );
@@ -48,5 +27,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.xxl,
   },
-  title: { marginTop: spacing.sm },
 });

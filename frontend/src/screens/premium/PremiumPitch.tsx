@@ -8,10 +8,8 @@ import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { CardGroup } from '../../components/Card';
-import { Column } from '../../components/Flex';
-import { IconBadge } from '../../components/Icon';
+import { IconHeading } from '../../components/IconHeading';
 import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
 
 /** A headline above the benefits of Premium. */
 export function PremiumPitch({
@@ -23,15 +21,13 @@ export function PremiumPitch({
 }): ReactElement {
   return (
     <>
-      <Column gap="sm" align="center">
-        <IconBadge glyph={Crown} tone="warning" size="large" />
-        <Text variant="headline" role="heading" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {description}
-        </Text>
-      </Column>
+      <IconHeading
+        icon={Crown}
+        tone="warning"
+        title={title}
+        titleVariant="headline"
+        description={description}
+      />
       <CardGroup>
         <ListRow
           icon={LibraryBig}

@@ -17,10 +17,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Flex';
 import { HapticsContext } from '../../components/HapticPressable';
-import { IconBadge } from '../../components/Icon';
+import { IconHeading } from '../../components/IconHeading';
 import { ScrollScreen } from '../../components/Screen';
 import { StatTiles } from '../../components/StatTiles';
-import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useInterstitial } from '../../hooks/useInterstitial';
@@ -48,18 +47,14 @@ function StreakHeadline({ session }: { session: Session }): ReactElement {
   const message = useAppState(state => selectDayMessage(state, session));
   const hasStreak = streakLength > 0;
   return (
-    <Column gap="sm" align="center" style={{ paddingTop: spacing.section }}>
-      <IconBadge
-        size="large"
-        glyph={hasStreak ? Flame : BookCheck}
+    <Column style={{ paddingTop: spacing.xl }}>
+      <IconHeading
+        icon={hasStreak ? Flame : BookCheck}
         tone={hasStreak ? 'warning' : 'primary'}
+        title={hasStreak ? `${streakLength}-day streak` : 'Session saved'}
+        titleVariant="headlineLarge"
+        description={message}
       />
-      <Text variant="headlineLarge" role="heading" align="center">
-        {hasStreak ? `${streakLength}-day streak` : 'Session saved'}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {message}
-      </Text>
     </Column>
   );
 }
