@@ -53,7 +53,9 @@ export function createFakeAppBlocker(
       }
     },
     async unblockApps() {
-      device.setState({ activeBlock: null });
+      if (device.getState().blockerBehavior !== 'ignoresUnblock') {
+        device.setState({ activeBlock: null });
+      }
     },
     subscribeToStatusChange: listener =>
       watchDevice(device, ['blockingPermission', 'blockerBehavior'], listener),

@@ -10,7 +10,7 @@ export interface FakeDeviceState {
   isOnline: boolean;
   storageBehavior: 'works' | 'fails';
   aiBehavior: 'works' | 'fails' | 'timesOut';
-  blockerBehavior: 'works' | 'fails' | 'stopped';
+  blockerBehavior: 'works' | 'fails' | 'stopped' | 'ignoresUnblock';
   signInBehavior: 'works' | 'fails' | 'cancelled';
   purchaseBehavior: 'works' | 'fails' | 'cancelled' | 'pending';
   adBehavior: 'works' | 'fails' | 'hangs';

@@ -50,6 +50,7 @@ export function DeviceControls({
         'works',
         'fails',
         'stopped',
+        'ignoresUnblock',
       ])}
       {renderChoice('Storage', 'storageBehavior', ['works', 'fails'])}
       {renderChoice('Sign-in', 'signInBehavior', [

@@ -1,3 +1,4 @@
+import { FAULT_STATES } from './faultStates';
 import {
   enterAsGuest,
   fillNewBook,
@@ -6,100 +7,29 @@ import {
   lockOneApp,
   swipeLeft,
 } from './flows';
-import { Phone } from './phone';
-
-type OpenState = (phone: Phone) => Promise<void>;
-
-/** Runs `steps` in order: a name taps that button, and a function runs as it is. */
-function chainSteps(...steps: (string | RegExp | OpenState)[]): OpenState {
-  return async phone => {
-    for (const step of steps) {
-      await (typeof step === 'function' ? step(phone) : phone.tapButtons(step));
-    }
-  };
-}
-
-const tapTab =
-  (name: string | RegExp): OpenState =>
-  phone =>
-    phone.tapTab(name);
-const fillFields =
-  (values: Record<string, string>): OpenState =>
-  phone =>
-    phone.fillFields(values);
-const setDevice =
-  (values: Record<string, string>): OpenState =>
-  phone =>
-    phone.setDevice(values);
-const waitForText =
-  (text: string | RegExp): OpenState =>
-  phone =>
-    phone.getText(text).first().waitFor();
-const tapFirstButton =
-  (name: RegExp): OpenState =>
-  phone =>
-    phone.getButton(name).first().click();
-const toggleSwitch =
-  (name: string): OpenState =>
-  phone =>
-    phone.getControl('switch', name).click();
-
-const openAddBook = chainSteps(enterAsGuest, 'Add your first book');
-const openLibrary = chainSteps(loadLibrary, tapTab('Library'));
-const openBookDetail = chainSteps(openLibrary, /^Jane Eyre/);
-const openHistory = chainSteps(loadLibrary, tapTab('History'));
-const openLockedApps = chainSteps(enterAsGuest, tapTab('Locked apps'));
-const openAppPicker = chainSteps(
-  openLockedApps,
-  'Add apps and websites',
-  'Agree and open Settings',
-);
-const openActiveSession = chainSteps(
-  loadLibrary,
-  lockOneApp,
-  /^Start session/,
-  'Start reading',
-  waitForText('End early'),
-);
-const openCheckIn = chainSteps(
+import {
+  chainSteps,
+  fillFields,
   openActiveSession,
-  phone => phone.advanceClock('+1 hour'),
-  waitForText('Check-in'),
-);
-const openFilledCheckIn = chainSteps(
+  openAddBook,
+  openAppPicker,
+  openBookDetail,
   openCheckIn,
-  fillFields({
-    'Page reached': '193',
-    'Your note':
-      'The fortune-teller is Rochester in disguise. He wants Jane to confess, and she gives nothing away.',
-  }),
-);
-const openSummary = chainSteps(
   openFilledCheckIn,
-  'Score',
-  'Save',
-  waitForText('13-day streak'),
-);
+  openHistory,
+  openLibrary,
+  openLockedApps,
+  openSummary,
+  tapFirstButton,
+  tapTab,
+  toggleSwitch,
+  waitForText,
+  type OpenState,
+} from './stateSteps';
 
 /** How to reach each state of each screen from a fresh install. */
 export const SCREEN_STATES: Record<string, OpenState> = {
   welcome: waitForText('Continue as guest'),
-  'welcome-error': chainSteps(
-    setDevice({ 'Sign-in': 'fails' }),
-    'Continue with Google',
-    waitForText('Retry'),
-  ),
-  'first-sync': chainSteps(
-    async ({ page }) => void (await page.route('**/sync', () => {})),
-    'Continue with Google',
-    waitForText('Getting your library'),
-  ),
-  'first-sync-failed': chainSteps(
-    async ({ page }) =>
-      void (await page.route('**/sync', route => route.abort())),
-    'Continue with Google',
-    waitForText("Couldn't get your library"),
-  ),
   'onboarding-book': chainSteps(
     'Continue as guest',
     waitForText('Step 1 of 3'),
@@ -114,11 +44,6 @@ export const SCREEN_STATES: Record<string, OpenState> = {
     openAddBook,
     fillFields({ 'Title, author or ISBN': 'the' }),
     waitForText(/pages$/),
-  ),
-  'add-book-offline-no-camera': chainSteps(
-    openAddBook,
-    setDevice({ Online: 'false', 'Camera permission': 'denied' }),
-    'Scan',
   ),
   scan: chainSteps(openAddBook, 'Scan', 'Show a cereal box'),
   'confirm-book': chainSteps(
@@ -174,37 +99,11 @@ export const SCREEN_STATES: Record<string, OpenState> = {
     phone.advanceClock('+1 min', '+1 min', '+1 min'),
   ),
   'emergency-unlock': chainSteps(openActiveSession, /^Emergency unlock/),
-  crash: chainSteps(
-    openActiveSession,
-    async ({ page }) =>
-      void (await page.evaluate('Date.prototype.toLocaleTimeString = null')),
-    'Add 10 minutes',
-    waitForText('Something went wrong'),
-  ),
-  'load-failure': chainSteps(async ({ page }) => {
-    await page.addInitScript(
-      "const open = indexedDB.open.bind(indexedDB); indexedDB.open = (name, version) => open(name, name === 'device' ? -1 : version)",
-    );
-    await page.reload();
-  }, waitForText("Couldn't open your library")),
   'check-in-empty': openCheckIn,
   'check-in': chainSteps(
     openFilledCheckIn,
     'Score',
     waitForText(/sample scores/),
-  ),
-  'check-in-unscored': chainSteps(
-    openFilledCheckIn,
-    setDevice({ AI: 'timesOut' }),
-    'Score',
-    waitForText(/unscored/),
-  ),
-  'check-in-save-failed': chainSteps(
-    openFilledCheckIn,
-    setDevice({ Storage: 'fails' }),
-    'Score',
-    'Save',
-    waitForText('Try again'),
   ),
   'session-summary': openSummary,
   interstitial: chainSteps(openSummary, 'Done', waitForText('Ad')),
@@ -219,10 +118,6 @@ export const SCREEN_STATES: Record<string, OpenState> = {
   insights: chainSteps(openHistory, tapTab('Insights')),
   'session-detail': chainSteps(openHistory, tapFirstButton(/^Jane Eyre/)),
   'locked-apps': chainSteps(enterAsGuest, lockOneApp, tapTab('Locked apps')),
-  'locked-apps-denied': chainSteps(
-    openLockedApps,
-    setDevice({ 'Blocking permission': 'denied' }),
-  ),
   'blocking-disclosure': chainSteps(openLockedApps, 'Add apps and websites'),
   'picker-apps': chainSteps(openAppPicker, waitForText('Chess')),
   'picker-categories': chainSteps(openAppPicker, tapTab('Categories')),
@@ -265,4 +160,5 @@ export const SCREEN_STATES: Record<string, OpenState> = {
     /^Subscribe ·/,
     waitForText('You have Premium'),
   ),
+  ...FAULT_STATES,
 };
