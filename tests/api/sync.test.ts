@@ -187,11 +187,15 @@ test('a cursor skips no change while two instances commit concurrently', async (
     await createSyncAccount(await api.startInstance(), subject),
   ];
   const notes = buildNotes(100);
+  const unsentNotes = [...notes];
   let isPushing = true;
+  // Fewer pushes at a time than a pool has connections, so that none times out waiting for one.
   const pushes = Promise.all(
-    notes.map((note, index) =>
-      writers[index % 2].syncChanges({ notes: [note] }),
-    ),
+    Array.from({ length: 10 }, async (_, index) => {
+      while (unsentNotes.length > 0) {
+        await writers[index % 2].syncChanges({ notes: [unsentNotes.pop()] });
+      }
+    }),
   ).finally(() => {
     isPushing = false;
   });
