@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
+import { useLoadedValue } from '../../hooks/useLoadedValue';
 import type { SubscriptionOffer } from '../../services/device/billing';
 import { purchasePremium, restorePremium } from '../../store/premium';
 
@@ -47,22 +48,6 @@ function formatOffer({
     : `${localizedPrice} every ${unitCount} ${unit}s`;
 }
 
-function useOffer(): {
-  offer: SubscriptionOffer | 'loading' | 'failed';
-  reloadOffer: () => void;
-} {
-  const { billing } = useApp().services;
-  const [offer, setOffer] = useState<SubscriptionOffer | 'loading' | 'failed'>(
-    'loading',
-  );
-  useEffect(() => {
-    if (offer === 'loading') {
-      billing.getOffer().then(setOffer, () => setOffer('failed'));
-    }
-  }, [billing, offer]);
-  return { offer, reloadOffer: () => setOffer('loading') };
-}
-
 /** Buy and restore, with the store's price and the outcome of the last attempt. `alternative` is a free way to go on. */
 export function PurchaseActions({
   alternative,
@@ -70,7 +55,11 @@ export function PurchaseActions({
   alternative: ReactNode;
 }): ReactElement {
   const app = useApp();
-  const { offer, reloadOffer } = useOffer();
+  const {
+    value: offer,
+    hasFailed,
+    retryLoad,
+  } = useLoadedValue(app.services.billing.getOffer);
   const [notice, setNotice] = useState<keyof typeof NOTICES | null>(null);
   const showFailure = (): void => setNotice('failed');
   const purchase = useAction(
@@ -87,21 +76,17 @@ export function PurchaseActions({
   return (
     <>
       {notice && <Banner {...NOTICES[notice]} />}
-      {offer === 'failed' ? (
+      {hasFailed ? (
         <Banner
           icon={WifiOff}
           title="Couldn't get the price from the store"
-          action={{ label: 'Retry', onPress: reloadOffer }}
+          action={{ label: 'Retry', onPress: retryLoad }}
         />
       ) : (
         <Button
-          label={
-            offer === 'loading'
-              ? 'Subscribe'
-              : `Subscribe · ${formatOffer(offer)}`
-          }
-          disabled={offer === 'loading'}
-          isLoading={offer === 'loading' || purchase.isPending}
+          label={offer ? `Subscribe · ${formatOffer(offer)}` : 'Subscribe'}
+          disabled={!offer}
+          isLoading={!offer || purchase.isPending}
           onPress={purchase.run}
         />
       )}

@@ -1,5 +1,5 @@
 import type { InstalledApp } from '@reading-focus/domain/blockRules';
-import { useEffect, useState } from 'react';
+import { useLoadedValue } from '../../../hooks/useLoadedValue';
 
 interface InstalledAppsState {
   /** Sorted by label. Null until they have loaded. */
@@ -18,17 +18,10 @@ function sortByLabel(apps: InstalledApp[]): InstalledApp[] {
 export function useInstalledApps(
   loadInstalledApps: () => Promise<InstalledApp[]>,
 ): InstalledAppsState {
-  const [apps, setApps] = useState<InstalledApp[] | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  useEffect(() => {
-    if (!hasFailed) {
-      loadInstalledApps().then(
-        loadedApps => setApps(sortByLabel(loadedApps)),
-        () => setHasFailed(true),
-      );
-    }
-  }, [hasFailed, loadInstalledApps]);
-
-  return { apps, hasFailed, reloadApps: () => setHasFailed(false) };
+  const { value, hasFailed, retryLoad } = useLoadedValue(loadInstalledApps);
+  return {
+    apps: value && sortByLabel(value),
+    hasFailed,
+    reloadApps: retryLoad,
+  };
 }
