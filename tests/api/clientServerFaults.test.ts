@@ -13,7 +13,7 @@ import {
   syncPhones,
 } from './support/phoneActions';
 import { interruptEachWrite, STORAGE_FAULTS } from './support/phoneFaults';
-import { createSyncAccount } from './support/syncAccount';
+import { pullAccountRecords } from './support/syncAccount';
 import { lockTable } from './support/tableLock';
 import { startTestApi } from './support/testApi';
 
@@ -34,8 +34,8 @@ const records = buildBookRecords();
 /** Asserts that a sync succeeds and leaves exactly `expected` on both sides. */
 async function assertRecovery(phone, expected = indexRecords(records)) {
   await syncPhones(phone);
-  const account = await createSyncAccount(api, phone.subject);
-  assert.deepEqual(indexRecords(await account.pullRecords()), expected);
+  const serverRecords = await pullAccountRecords(api, phone.subject);
+  assert.deepEqual(indexRecords(serverRecords), expected);
   assert.deepEqual(getPhoneRecords(phone), expected);
   assert.equal(phone.getState().pendingRecords.size, 0);
 }

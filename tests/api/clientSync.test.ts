@@ -27,7 +27,7 @@ import {
   syncPhones,
 } from './support/phoneActions';
 import { dropResponse, startPausedSync } from './support/phoneFaults';
-import { createSyncAccount } from './support/syncAccount';
+import { pullAccountRecords } from './support/syncAccount';
 import { startTestApi } from './support/testApi';
 
 const YEAR_MIN = 365 * 24 * 60;
@@ -40,8 +40,8 @@ const records = { books: [book], notes: [note] };
 const getBook = phone => phone.getState().library.books.get(book.id);
 
 async function listServerTexts(phone) {
-  const account = await createSyncAccount(api, phone.subject);
-  return (await account.pullRecords()).notes.map(({ text }) => text).sort();
+  const { notes } = await pullAccountRecords(api, phone.subject);
+  return notes.map(({ text }) => text).sort();
 }
 
 function buildClockOptions(timeZone, subject?) {

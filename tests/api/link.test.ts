@@ -27,15 +27,14 @@ import {
   interruptEachWrite,
   STORAGE_FAULTS,
 } from './support/phoneFaults';
-import { createSyncAccount } from './support/syncAccount';
+import { pullAccountRecords } from './support/syncAccount';
 import { startTestApi } from './support/testApi';
 
 const api = await startTestApi();
 const guestRecords = buildBookRecords();
 
 async function getServerRecords({ subject }) {
-  const account = await createSyncAccount(api, subject);
-  return indexRecords(await account.pullRecords());
+  return indexRecords(await pullAccountRecords(api, subject));
 }
 
 async function linkGuest(phone) {

@@ -50,3 +50,9 @@ export async function createSyncAccount(api: ApiInstance, subject?: string) {
     pullRecords,
   };
 }
+
+/** Every record that the server holds for the account of `subject`. */
+export async function pullAccountRecords(api, subject: string) {
+  const account = await createSyncAccount(api, subject);
+  return account.pullRecords();
+}
